@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+// SQLite for the web is WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+// Metro caches the app config, so a build could otherwise keep an earlier build's price source.
+config.cacheVersion = JSON.stringify([process.env.PRICE_URL, process.env.PRICE_TABLE_KEY]);
+
+// NativeWind's rem is 14 on phones by default, and the browser's is 16.
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

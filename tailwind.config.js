@@ -1,0 +1,26 @@
+const palette = require('./src/shared/theme/palette.json');
+const typeScale = require('./src/shared/theme/typeScale.json');
+
+const mapValues = (object, convert) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convert(value, key)]));
+
+// Space is in pixels and type in rem, so that larger text does not also widen the gutters.
+const steps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10, 11, 12, 13, 14, 16, 20, 24];
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['./src/**/*.tsx', '!./src/**/__tests__/**'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    colors: mapValues(palette.light, (_, role) => `var(--${role})`),
+    fontSize: mapValues(typeScale, (pixels) => `${pixels / 16}rem`),
+    spacing: Object.fromEntries(steps.map((step) => [step, `${step * 4}px`])),
+    borderRadius: { control: '12px', card: '16px', sheet: '20px', full: '9999px' },
+    extend: { maxWidth: { phone: '480px' } },
+  },
+  plugins: [
+    // `web:fit-frame` marks the box that a `Figure` inside it must fit.
+    ({ addUtilities }) => addUtilities({ '.fit-frame': { containerType: 'inline-size' } }),
+  ],
+};

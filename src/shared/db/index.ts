@@ -1,0 +1,4 @@
+export { defineTable, type Table, type TableContents } from './defineTable';
+export { storedQuery, useCommit, type StoredQuery } from './queries';
+export { StorageError, type StorageProblem } from './StorageError';
+export type { Change } from './store';

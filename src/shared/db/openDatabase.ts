@@ -1,0 +1,36 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import { MIGRATIONS } from './migrations';
+import { failAs, StorageError } from './StorageError';
+
+const FILE_NAME = 'savings.db';
+
+// What a browser throws while another tab holds the file.
+const HELD_BY_ANOTHER_TAB = /NoModificationAllowedError|InvalidStateError|Access Handle/;
+
+async function readPragma(db: SQLiteDatabase, name: string): Promise<unknown> {
+  return (await db.getFirstAsync<Record<string, unknown>>(`PRAGMA ${name}`))?.[name];
+}
+
+function migrate(db: SQLiteDatabase, fromVersion: number): Promise<void> {
+  return db.withTransactionAsync(async () => {
+    for (const migration of MIGRATIONS.slice(fromVersion)) await db.execAsync(migration);
+    await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+}
+
+/** Nothing is written to a file until it is known to be sound and no newer than the app. */
+export async function openDatabase(): Promise<SQLiteDatabase> {
+  const db = await openDatabaseAsync(FILE_NAME).catch((error: unknown) => {
+    throw new StorageError(HELD_BY_ANOTHER_TAB.test(String(error)) ? 'inUse' : 'unusable');
+  });
+
+  const version = Number(await readPragma(db, 'user_version'));
+  if (version > MIGRATIONS.length) throw new StorageError('newer');
+  if ((await readPragma(db, 'quick_check')) !== 'ok') throw new StorageError('unusable');
+
+  // Deleted text is overwritten, and no temporary copy of it reaches the disk.
+  await db.execAsync('PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;');
+  if (version < MIGRATIONS.length) await migrate(db, version).catch(failAs('upgradeFailed'));
+  return db;
+}

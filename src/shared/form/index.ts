@@ -1,0 +1,10 @@
+export {
+  noteInput,
+  numberInput,
+  optionalNumberInput,
+  typedAmount,
+  unusedInput,
+} from './inputSchemas';
+export { NoteField } from './NoteField';
+export { NumberField } from './NumberField';
+export { useSchemaForm } from './useSchemaForm';

@@ -1,0 +1,70 @@
+import { format as formatWithPattern } from 'date-fns/format';
+
+import { NOTATIONS, type Language } from '~/shared/i18n';
+import { fromCalendarDay, type CalendarDay } from '~/shared/lib';
+import { CURRENCY_SYMBOLS, roundForDisplay, type Amount, type Currency } from '~/shared/money';
+
+export const NO_VALUE = '—';
+
+const MASK = '••••';
+const SIGNIFICANT_RATE_DIGITS = 4;
+
+/** Every figure is written from its own digits, because Hermes's `Intl` goes through doubles. */
+export interface Format {
+  isMasked: boolean;
+  money: (amount: Amount | null, currency: Currency) => string;
+  profit: (amount: Amount | null, currency: Currency) => string;
+  rate: (amount: Amount | null, currency: Currency, places?: number) => string;
+  quantity: (amount: Amount) => string;
+  grams: (amount: Amount | null, places?: number) => string;
+  percent: (amount: Amount | null, places?: number) => string;
+  signedPercent: (amount: Amount | null, places?: number) => string;
+  day: (day: CalendarDay) => string;
+  moment: (date: Date) => string;
+}
+
+interface Style {
+  prefix?: string;
+  suffix?: string;
+  showsPlus?: boolean;
+}
+
+function ratePlaces(rate: Amount | null, places: number): number {
+  if (!rate || rate.isZero() || rate.gte(1)) return places;
+  return Math.max(places, SIGNIFICANT_RATE_DIGITS - 1 - rate.e);
+}
+
+export function createFormat(language: Language, isMasked = false): Format {
+  const { decimalMark, groupMark, percentSign, momentPattern, dateLocale } = NOTATIONS[language];
+
+  function write(amount: Amount | null, places: number, style: Style = {}): string {
+    if (!amount) return NO_VALUE;
+    if (isMasked) return MASK;
+    const rounded = roundForDisplay(amount, places);
+    const [whole = '', fraction] = rounded.abs().toFixed(places).split('.');
+    const grouped = whole.replace(/\d/g, (digit, index: number) =>
+      index > 0 && (whole.length - index) % 3 === 0 ? groupMark + digit : digit
+    );
+    const plus = style.showsPlus && !rounded.isZero() ? '+' : '';
+    const digits = fraction ? grouped + decimalMark + fraction : grouped;
+    return (
+      (rounded.isNegative() ? '-' : plus) + (style.prefix ?? '') + digits + (style.suffix ?? '')
+    );
+  }
+
+  return {
+    isMasked,
+    money: (amount, currency) => write(amount, 2, { prefix: CURRENCY_SYMBOLS[currency] }),
+    profit: (amount, currency) =>
+      write(amount, 2, { prefix: CURRENCY_SYMBOLS[currency], showsPlus: true }),
+    rate: (amount, currency, places = 2) =>
+      write(amount, ratePlaces(amount, places), { prefix: CURRENCY_SYMBOLS[currency] }),
+    quantity: (amount) => write(amount, amount.decimalPlaces()),
+    grams: (amount, places = 2) => write(amount, places, { suffix: ' g' }),
+    percent: (amount, places = 2) => write(amount, places, percentSign),
+    signedPercent: (amount, places = 2) =>
+      write(amount, places, { ...percentSign, showsPlus: true }),
+    day: (day) => formatWithPattern(fromCalendarDay(day), 'd MMM yyyy', { locale: dateLocale }),
+    moment: (date) => formatWithPattern(date, momentPattern, { locale: dateLocale }),
+  };
+}

@@ -1,0 +1,2 @@
+export { LANGUAGES, NOTATIONS, type Language } from './languages';
+export { translator, useLanguage } from './translator';

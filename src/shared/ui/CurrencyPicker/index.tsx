@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CURRENCIES, type Currency } from '~/shared/money';
+
+import { OptionList } from '../OptionList';
+import { Picker } from '../Picker';
+import { Sheet } from '../Sheet';
+
+interface Props {
+  id: string;
+  label: string;
+  value: Currency;
+  /** Shows the name and not the code, where the picker has a line to itself. */
+  showsName?: boolean;
+  onChange: (currency: Currency) => void;
+}
+
+export function CurrencyPicker({ id, label, value, showsName, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const nameOf = (code: Currency): string => `${t(`currency.${code}`)} (${code})`;
+  return (
+    <Picker id={id} label={label} text={showsName ? nameOf(value) : value}>
+      {(close) => (
+        <Sheet title={label} onClose={close}>
+          <OptionList
+            label={label}
+            options={CURRENCIES.map((code) => ({ value: code, label: nameOf(code) }))}
+            value={value}
+            onChange={onChange}
+            onDone={close}
+          />
+        </Sheet>
+      )}
+    </Picker>
+  );
+}

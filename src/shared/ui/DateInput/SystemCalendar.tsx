@@ -1,0 +1,31 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from '~/shared/i18n';
+import { fromCalendarDay, toCalendarDay } from '~/shared/lib';
+import { useColors, useScheme } from '~/shared/theme';
+
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import type { CalendarProps } from './types';
+
+/** The iOS calendar is a view, so it goes in a sheet. */
+export function SystemCalendar({ label, value, onChange, onClose }: CalendarProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={label} onClose={onClose}>
+      <DateTimePicker
+        testID="calendar"
+        mode="date"
+        display="inline"
+        value={fromCalendarDay(value)}
+        locale={useLanguage()}
+        themeVariant={useScheme()}
+        accentColor={useColors().gain}
+        onValueChange={(_, date) => onChange(toCalendarDay(date))}
+      />
+      <Button testID="date-done" label={t('action.done')} onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { controlBox } from '../Field';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+interface Props {
+  id: string;
+  label: string;
+  text: string;
+  hasError?: boolean;
+  /** Renders the sheet while it is open. */
+  children: (close: () => void) => ReactNode;
+}
+
+export function Picker({ id, label, text, hasError = false, children }: Props): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        testID={id}
+        aria-label={`${label}: ${text}`}
+        aria-expanded={isOpen}
+        faceClassName={controlBox(hasError)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}>
+        <Text className="shrink grow py-2">{text}</Text>
+        <Icon name="chevron-down" size={20} />
+      </Touchable>
+      {isOpen && children(() => setIsOpen(false))}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { Alert } from '../Alert';
+
+const ABOVE_TAB_BAR = 88;
+
+const config: ToastConfig = {
+  plain: ({ text1, isVisible }) =>
+    isVisible && text1 ? (
+      <View testID="toast" pointerEvents="none" className="mx-6 rounded-control bg-ink px-4 py-3">
+        <Alert tone="page">{text1}</Alert>
+      </View>
+    ) : null,
+};
+
+export const showToast = (text: string): void => Toast.show({ type: 'plain', text1: text });
+
+export function ToastHost(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={config}
+      type="plain"
+      position="bottom"
+      bottomOffset={bottom + ABOVE_TAB_BAR}
+      visibilityTime={3000}
+      swipeable={false}
+    />
+  );
+}

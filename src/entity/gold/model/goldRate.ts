@@ -1,0 +1,30 @@
+import { groupBy } from '~/shared/lib';
+import { sum, type Amount } from '~/shared/money';
+
+import type { GoldTable } from './goldTable';
+import { PURE_KARAT, type GoldItem } from './goldTypes';
+
+/** Fine gold in one piece, or in one gram as weighed. */
+export function unitFineGrams({ goldType, karat }: GoldItem, table: GoldTable): Amount {
+  const { fineGramsPerUnit } = table[goldType];
+  return karat === null ? fineGramsPerUnit : fineGramsPerUnit.times(karat).div(PURE_KARAT);
+}
+
+/** The suggested rate of one unit, in the currency of `gramPrice`. Every screen gets it here. */
+export function goldRate(item: GoldItem, table: GoldTable, gramPrice: Amount): Amount {
+  const premiumFactor = table[item.goldType].premiumPct.div(100).plus(1);
+  return gramPrice.times(unitFineGrams(item, table)).times(premiumFactor);
+}
+
+export const goldItemKey = ({ goldType, karat }: GoldItem): string => `${goldType} ${karat}`;
+
+export function totalFineGrams(
+  records: readonly (GoldItem & { quantity: Amount })[],
+  table: GoldTable
+): Amount {
+  return sum(
+    Array.from(groupBy(records, goldItemKey).values(), (alike) =>
+      sum(alike.map(({ quantity }) => quantity)).times(unitFineGrams(alike[0], table))
+    )
+  );
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { recordOf } from '~/shared/lib';
+import { storedAmount, toAmount, type Amount } from '~/shared/money';
+
+import { COIN_FINE_GRAMS, GOLD_TYPES, type GoldType } from './goldTypes';
+
+/** The saver's change to one type. Types without one use the defaults. */
+export const goldEditSchema = z.object({
+  goldType: z.enum(GOLD_TYPES),
+  fineGramsPerUnit: storedAmount.nullable(),
+  premiumPct: z.string().regex(/^-?\d+\.\d+$|^-?\d+$/),
+});
+
+export type GoldEdit = z.infer<typeof goldEditSchema>;
+
+export interface GoldTerms {
+  /** Fine grams in a coin, or 1 for gold that is weighed. Karat is applied after it. */
+  fineGramsPerUnit: Amount;
+  premiumPct: Amount;
+}
+
+export type GoldTable = Record<GoldType, GoldTerms>;
+
+export function buildGoldTable(edits: readonly GoldEdit[]): GoldTable {
+  return recordOf(GOLD_TYPES, (type) => {
+    const edit = edits.find(({ goldType }) => goldType === type);
+    return {
+      fineGramsPerUnit: toAmount(edit?.fineGramsPerUnit ?? COIN_FINE_GRAMS[type] ?? '1'),
+      premiumPct: toAmount(edit?.premiumPct ?? '0'),
+    };
+  });
+}

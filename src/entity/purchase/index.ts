@@ -1,0 +1,11 @@
+export { purchaseTable, usePurchases } from './api/purchaseTable';
+export { newestFirst, type Purchase } from './model/purchase';
+export { useGoldPricing } from './model/useGoldPricing';
+export {
+  costOfRemainder,
+  suggestSaleRate,
+  valuePurchase,
+  type GoldPricing,
+  type Outcome,
+} from './model/valuePurchase';
+export { valueSafes, type Safe } from './model/valueSafes';

@@ -1,0 +1,8 @@
+export { firstCurrency } from './model/settings';
+export {
+  changeSettings,
+  loadSettings,
+  usePrivateFormat,
+  useSetting,
+  useSettingsWereUnreadable,
+} from './model/settingsStore';

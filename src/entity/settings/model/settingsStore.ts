@@ -1,0 +1,44 @@
+import { create } from 'zustand';
+
+import { useFormat, type Format } from '~/shared/format';
+import { translator } from '~/shared/i18n';
+import { showToast } from '~/shared/ui';
+
+import { readSettings, writeSettings } from '../api/settingsStorage';
+import { defaultSettings, type Settings } from './settings';
+
+interface SettingsState {
+  settings: Settings;
+  wereUnreadable: boolean;
+}
+
+const useSettingsStore = create<SettingsState>(() => ({
+  settings: defaultSettings(),
+  wereUnreadable: false,
+}));
+
+function apply(settings: Settings): void {
+  useSettingsStore.setState({ settings });
+  if (translator.language !== settings.language) void translator.changeLanguage(settings.language);
+}
+
+export async function loadSettings(): Promise<void> {
+  const stored = await readSettings().catch(() => null);
+  useSettingsStore.setState({ wereUnreadable: stored === null });
+  apply({ ...defaultSettings(), ...stored });
+}
+
+export function changeSettings(changes: Partial<Settings>): void {
+  const settings = { ...useSettingsStore.getState().settings, ...changes };
+  apply(settings);
+  writeSettings(settings).catch(() => showToast(translator.t('settings.notSaved')));
+}
+
+export const useSetting = <Name extends keyof Settings>(name: Name): Settings[Name] =>
+  useSettingsStore((state) => state.settings[name]);
+
+export const useSettingsWereUnreadable = (): boolean =>
+  useSettingsStore((state) => state.wereUnreadable);
+
+/** The format for a saver's own figures, which "Hide amounts" masks. */
+export const usePrivateFormat = (): Format => useFormat(useSetting('hideAmounts'));

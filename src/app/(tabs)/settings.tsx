@@ -1,0 +1,2 @@
+export { RouteCrash as ErrorBoundary } from '~/shared/ui';
+export { SettingsScreen as default } from '~/view/settings';

@@ -1,0 +1,2 @@
+export { RouteCrash as ErrorBoundary } from '~/shared/ui';
+export { VaultScreen as default } from '~/view/vault';

@@ -1,0 +1,1 @@
+export { NotFound as default, RouteCrash as ErrorBoundary } from '~/shared/ui';

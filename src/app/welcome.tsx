@@ -1,0 +1,2 @@
+export { RouteCrash as ErrorBoundary } from '~/shared/ui';
+export { WelcomeScreen as default } from '~/view/welcome';

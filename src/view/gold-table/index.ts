@@ -1,0 +1,2 @@
+export { GoldTableScreen } from './ui/GoldTableScreen';
+export { GoldTermsScreen } from './ui/GoldTermsScreen';

@@ -1,0 +1,1 @@
+export { HoldingScreen } from './ui/HoldingScreen';

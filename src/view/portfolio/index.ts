@@ -1,0 +1,1 @@
+export { PortfolioScreen } from './ui/PortfolioScreen';

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { purchaseTable, useGoldPricing, type Purchase } from '~/entity/purchase';
+import { NoteField, useSchemaForm } from '~/shared/form';
+import { useFormat } from '~/shared/format';
+import { useLanguage } from '~/shared/i18n';
+import type { Currency } from '~/shared/money';
+import { Toggle } from '~/shared/ui';
+import { FormFrame } from '~/widget/form-frame';
+import { GoldFields } from '~/widget/gold-fields';
+
+import { purchaseChanges } from '../../model/purchaseChanges';
+import { purchaseDoubts } from '../../model/purchaseDoubts';
+import { purchaseInput } from '../../model/purchaseDraft';
+import { purchaseValues } from '../../model/purchaseValues';
+import { PartSaleOffer } from '../PartSaleOffer';
+import { PaymentFields } from '../PaymentFields';
+import { ProfitPreview } from '../ProfitPreview';
+import { SaleRateField } from '../SaleRateField';
+
+interface Props {
+  stored: Purchase | null;
+  firstCurrency: Currency;
+}
+
+export function PurchaseForm({ stored, firstCurrency }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const language = useLanguage();
+  const pricing = useGoldPricing();
+  const form = useSchemaForm(purchaseValues(stored, firstCurrency, language), (values) =>
+    purchaseInput(values, stored, language)
+  );
+  const costCurrency = useWatch({ control: form.control, name: 'costCurrency' });
+
+  return (
+    <FormFrame
+      title={stored ? t('purchase.edit') : t('purchase.add')}
+      form={form}
+      changesFor={(draft) => purchaseChanges(draft, stored)}
+      doubtsAbout={(draft) => purchaseDoubts(draft, { stored, pricing, format, t })}
+      deletion={
+        stored
+          ? { title: t('purchase.deleteTitle'), change: purchaseTable.remove(stored.id) }
+          : undefined
+      }>
+      <GoldFields currency={costCurrency} />
+      {stored && <PartSaleOffer stored={stored} />}
+      <PaymentFields />
+      {!stored && (
+        <Controller
+          control={form.control}
+          name="addsHolding"
+          render={({ field: { value, onChange } }) => (
+            <Toggle
+              id="also-portfolio"
+              label={t('purchase.alsoPortfolio')}
+              hint={t('purchase.alsoPortfolioHelp')}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+      )}
+      <SaleRateField />
+      <ProfitPreview />
+      <NoteField />
+    </FormFrame>
+  );
+}

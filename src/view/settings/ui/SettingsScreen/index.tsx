@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { appVersion } from '~/shared/config';
+import { Button, Field, Heading, LinkRow, Screen, ScreenBody, Text } from '~/shared/ui';
+import { Promises } from '~/widget/promises';
+import { CurrencySwitcher, LanguageSwitcher, ThemeSwitcher } from '~/widget/setting-switchers';
+
+import { DeleteAllSheet } from '../DeleteAllSheet';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [isDeleting, setIsDeleting] = useState(false);
+  return (
+    <Screen title={t('tab.settings')}>
+      <ScreenBody>
+        <Field id="language" label={t('settings.language')}>
+          <LanguageSwitcher />
+        </Field>
+        <Field id="theme" label={t('settings.theme')}>
+          <ThemeSwitcher />
+        </Field>
+        <Field id="default-currency" label={t('settings.displayCurrency')}>
+          <CurrencySwitcher testID="default-currency" />
+        </Field>
+        <LinkRow
+          testID="gold-table"
+          href="/gold-table"
+          title={t('goldTable.title')}
+          text={t('goldTable.summary')}
+        />
+        <Button
+          testID="delete-all"
+          variant="quietDanger"
+          label={t('deleteAll.button')}
+          onPress={() => setIsDeleting(true)}
+        />
+        <Heading className="mt-4">{t('settings.about')}</Heading>
+        <Promises />
+        <Text size="detail" tone="muted">
+          {t('settings.backupLimits')}
+        </Text>
+        <Text size="caption" tone="muted">
+          {t('settings.version', { name: t('app.name'), version: appVersion })}
+        </Text>
+      </ScreenBody>
+      {isDeleting && <DeleteAllSheet onClose={() => setIsDeleting(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { AppShell, ShellCrash } from './ui/AppShell';
+export { TabScreens } from './ui/TabScreens';

@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { useSetting } from '~/entity/settings';
+import { ThemeRoot } from '~/shared/theme';
+import { ToastHost } from '~/shared/ui';
+
+import { DocumentLanguage } from './DocumentLanguage';
+
+/** The themed, phone-width column that everything is drawn in. */
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeRoot choice={useSetting('theme')}>
+          <DocumentLanguage />
+          <View className="flex-1 bg-page">
+            <View className="w-full max-w-phone flex-1 self-center">
+              {children}
+              <ToastHost />
+            </View>
+          </View>
+        </ThemeRoot>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

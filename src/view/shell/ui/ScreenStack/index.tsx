@@ -1,0 +1,43 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useSetting } from '~/entity/settings';
+import { useColors, useScheme } from '~/shared/theme';
+
+const FORM = { presentation: 'fullScreenModal' } as const;
+
+function Routes(): ReactElement {
+  const isOnboarded = useSetting('onboarded');
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <Stack screenOptions={{ headerShown: false, animation }}>
+      <Stack.Protected guard={isOnboarded}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="safe/[currency]" />
+        <Stack.Screen name="gold-table/index" />
+        <Stack.Screen name="gold-table/[type]" options={FORM} />
+        <Stack.Screen name="holding/[id]" options={FORM} />
+        <Stack.Screen name="purchase/[id]" options={FORM} />
+      </Stack.Protected>
+      <Stack.Protected guard={!isOnboarded}>
+        <Stack.Screen name="welcome" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+/** The navigator paints behind screens while they move, so it needs the page colour too. */
+export function ScreenStack(): ReactElement {
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const { page } = useColors();
+  const theme = useMemo(
+    () => ({ ...base, colors: { ...base.colors, background: page } }),
+    [base, page]
+  );
+  return (
+    <ThemeProvider value={theme}>
+      <Routes />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useGoldPricing, usePurchases, valueSafes } from '~/entity/purchase';
+import { Button, EmptyState, Screen, ScreenBody, Text, UnreadableRows } from '~/shared/ui';
+import { HideAmountsButton } from '~/widget/hide-amounts';
+import { PriceBanner, PriceTime, PullToRefresh } from '~/widget/price-status';
+
+import { SafeLink } from '../SafeLink';
+
+export function VaultScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { rows, unreadable } = usePurchases();
+  const pricing = useGoldPricing();
+  const safes = useMemo(() => valueSafes(rows, pricing), [rows, pricing]);
+
+  return (
+    <Screen title={t('vault.title')} right={<HideAmountsButton />}>
+      <ScreenBody refreshControl={<PullToRefresh />}>
+        <PriceTime />
+        <PriceBanner />
+        <UnreadableRows count={unreadable} />
+        {safes.map((safe) => (
+          <SafeLink key={safe.currency} safe={safe} />
+        ))}
+        {rows.length + unreadable === 0 && (
+          <EmptyState title={t('vault.emptyTitle')} text={t('vault.emptyText')}>
+            <Button
+              testID="add-purchase"
+              label={t('purchase.add')}
+              onPress={() => router.navigate('/purchase/new')}
+            />
+          </EmptyState>
+        )}
+        <Text size="caption" tone="muted">
+          {t('vault.keptApart')}
+        </Text>
+      </ScreenBody>
+    </Screen>
+  );
+}

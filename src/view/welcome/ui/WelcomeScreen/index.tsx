@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { changeSettings, firstCurrency, useSettingsWereUnreadable } from '~/entity/settings';
+import { useLanguage } from '~/shared/i18n';
+import { Banner, Button, CoinStack, HomeBarSpace, Screen, ScreenBody, Text } from '~/shared/ui';
+import { Promises } from '~/widget/promises';
+import { LanguageSwitcher } from '~/widget/setting-switchers';
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const wereUnreadable = useSettingsWereUnreadable();
+  return (
+    <Screen title={t('app.name')}>
+      <ScreenBody>
+        {wereUnreadable && <Banner testID="settings-reset" text={t('settings.wereReset')} />}
+        <CoinStack />
+        <Text className="text-center">{t('app.tagline')}</Text>
+        <LanguageSwitcher />
+        <Promises />
+      </ScreenBody>
+      <View className="px-6 py-3">
+        <Button
+          testID="continue"
+          label={t('action.continue')}
+          onPress={() =>
+            changeSettings({ onboarded: true, displayCurrency: firstCurrency(language) })
+          }
+        />
+      </View>
+      <HomeBarSpace />
+    </Screen>
+  );
+}

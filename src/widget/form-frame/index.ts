@@ -1,0 +1,2 @@
+export { useRouteRecord } from './model/useRouteRecord';
+export { FormFrame } from './ui/FormFrame';

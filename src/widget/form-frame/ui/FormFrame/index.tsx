@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Change } from '~/shared/db';
+import { Banner, Button, ConfirmSheet, IconButton, Screen, type Question } from '~/shared/ui';
+
+import { useFormExit } from '../../model/useFormExit';
+import { KeyboardSafeBody } from '../KeyboardSafeBody';
+
+interface Props<Values extends FieldValues, Draft> {
+  title: string;
+  form: UseFormReturn<Values, unknown, Draft>;
+  changesFor: (draft: Draft) => Change[];
+  /** Reasons to ask before saving. */
+  doubtsAbout?: (draft: Draft) => string[];
+  deletion?: { title: string; change: Change };
+  children: ReactNode;
+}
+
+/** What every modal form shares: Save, Delete, their questions and their failures. */
+export function FormFrame<Values extends FieldValues, Draft>(
+  props: Props<Values, Draft>
+): ReactElement {
+  const { title, form, changesFor, doubtsAbout, deletion, children } = props;
+  const { t } = useTranslation();
+  const { errors, isDirty } = useFormState({ control: form.control });
+  const [question, setQuestion] = useState<Question | null>(null);
+  const { finish, failed } = useFormExit(isDirty, setQuestion);
+
+  function submit(draft: Draft): void {
+    const save = (): void => void finish('save', changesFor(draft));
+    const paragraphs = doubtsAbout?.(draft) ?? [];
+    if (paragraphs.length === 0) return save();
+    setQuestion({
+      title: t('form.doubtTitle'),
+      paragraphs,
+      confirmLabel: t('form.saveAnyway'),
+      onConfirm: save,
+    });
+  }
+
+  const footer = (
+    <>
+      {failed && (
+        <Banner
+          testID="save-error"
+          isError
+          text={failed === 'save' ? t('form.notSaved') : t('form.notDeleted')}
+        />
+      )}
+      <Button
+        testID="save"
+        label={t('action.save')}
+        disabled={Object.keys(errors).length > 0}
+        onPress={() => void form.handleSubmit(submit)()}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={title}
+      left={
+        <IconButton
+          testID="close"
+          icon="close"
+          label={t('action.close')}
+          onPress={() => router.back()}
+        />
+      }>
+      <KeyboardSafeBody footer={footer}>
+        <FormProvider {...form}>{children}</FormProvider>
+        {deletion && (
+          <Button
+            testID="delete"
+            variant="quietDanger"
+            label={t('action.delete')}
+            onPress={() =>
+              setQuestion({
+                title: deletion.title,
+                paragraphs: [t('form.noUndo')],
+                confirmLabel: t('action.delete'),
+                isDestructive: true,
+                onConfirm: () => void finish('delete', [deletion.change]),
+              })
+            }
+          />
+        )}
+      </KeyboardSafeBody>
+      {question && <ConfirmSheet {...question} onClose={() => setQuestion(null)} />}
+    </Screen>
+  );
+}

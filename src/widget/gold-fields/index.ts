@@ -1,0 +1,9 @@
+export {
+  goldItemInputs,
+  goldItemValues,
+  goldQuantityRule,
+  typedGoldItem,
+  type GoldValues,
+} from './model/goldInputs';
+export { GoldFields } from './ui/GoldFields';
+export { GoldWorking } from './ui/GoldWorking';

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { goldRate, goldUnit, unitFineGrams, useGoldTable, type GoldItem } from '~/entity/gold';
+import { useRates } from '~/entity/price';
+import { useFormat } from '~/shared/format';
+import { roundForDisplay, type Currency } from '~/shared/money';
+import { FigureRow } from '~/shared/ui';
+
+interface Props {
+  item: GoldItem;
+  currency: Currency;
+}
+
+/** The steps from the gram price to the suggested rate, to check against a jeweller's board. */
+export function GoldWorking({ item, currency }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const table = useGoldTable();
+  const gramPrice = useRates()?.gram[currency] ?? null;
+  const unit = goldUnit(item.goldType);
+  const fineGrams = roundForDisplay(unitFineGrams(item, table), 4);
+  const { premiumPct } = table[item.goldType];
+
+  return (
+    <View className="mt-2 gap-1 border-t border-line pt-3">
+      <FigureRow
+        label={t(`gold.fineGoldIn.${unit}`)}
+        figure={format.grams(fineGrams, fineGrams.decimalPlaces())}
+      />
+      <FigureRow label={t('gold.gramPrice')} figure={format.rate(gramPrice, currency)} />
+      {!premiumPct.isZero() && (
+        <FigureRow
+          label={t('goldTable.premium')}
+          figure={format.signedPercent(premiumPct, premiumPct.decimalPlaces())}
+        />
+      )}
+      <FigureRow
+        label={t(`gold.suggestedFor.${unit}`)}
+        figure={format.rate(gramPrice && goldRate(item, table, gramPrice), currency)}
+      />
+    </View>
+  );
+}

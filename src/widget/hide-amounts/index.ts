@@ -1,0 +1,1 @@
+export { HideAmountsButton } from './ui/HideAmountsButton';

@@ -1,0 +1,1 @@
+export { HoldingList } from './ui/HoldingList';

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  describeAsset,
+  suggestRate,
+  valueHolding,
+  type Holding,
+  type HoldingKind,
+  type Pricing,
+} from '~/entity/holding';
+import { ownRateMarker } from '~/entity/price';
+import { usePrivateFormat } from '~/entity/settings';
+import { toAmount } from '~/shared/money';
+import { Figure, ListRow, type Tint } from '~/shared/ui';
+
+const TINTS: Record<HoldingKind, Tint> = { gold: 'gold', currency: 'link', crypto: 'gain' };
+
+interface Props {
+  holding: Holding;
+  pricing: Pricing;
+  onPress: () => void;
+  onDelete: () => void;
+}
+
+export function HoldingRow({ holding, pricing, onPress, onDelete }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = usePrivateFormat();
+  const asset = describeAsset(holding, format, t);
+  const quantity = toAmount(holding.quantity);
+  const line = valueHolding(holding, quantity, pricing);
+
+  const value = format.money(line?.value ?? null, line?.currency ?? pricing.currency);
+  const held = asset.quantity(quantity);
+  const withoutRate = pricing.rates ? `${held} · ${t('holding.noPrice')}` : held;
+  const marker =
+    line && holding.ownRate !== null
+      ? ownRateMarker(asset.ownRateLabel, line.rate, suggestRate(holding, pricing), format)
+      : null;
+
+  return (
+    <ListRow
+      testID="holding-row"
+      glyph={asset.glyph}
+      tint={TINTS[holding.kind]}
+      title={asset.name}
+      details={[line ? `${held} × ${asset.rate(line.rate, line.currency)}` : withoutRate]}
+      ownRateMarker={marker}
+      note={format.isMasked ? undefined : holding.note}
+      spokenFigures={[value]}
+      accessibilityActions={[{ name: 'delete', label: t('action.delete') }]}
+      onAccessibilityAction={onDelete}
+      onPress={onPress}>
+      <Figure testID="row-value" weight="bold">
+        {value}
+      </Figure>
+    </ListRow>
+  );
+}

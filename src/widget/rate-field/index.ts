@@ -1,0 +1,2 @@
+export { doubtsAboutRate } from './model/rateWording';
+export { OwnRateField } from './ui/OwnRateField';

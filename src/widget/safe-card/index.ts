@@ -1,0 +1,1 @@
+export { SafeCard } from './ui/SafeCard';

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { changeSettings, useSetting } from '~/entity/settings';
+import { LANGUAGES } from '~/shared/i18n';
+import { Switcher } from '~/shared/ui';
+
+export function LanguageSwitcher(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Switcher
+      testID="language"
+      label={t('settings.language')}
+      values={LANGUAGES}
+      value={useSetting('language')}
+      labelOf={(language) => t('app.language', { lng: language })}
+      onChange={(language) => changeSettings({ language })}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Figure, Icon, Touchable, type IconName } from '~/shared/ui';
+
+const TABS = [
+  { name: 'portfolio', route: 'index', icon: 'wallet-outline' },
+  { name: 'market', route: 'market', icon: 'stats-chart-outline' },
+  { name: 'vault', route: 'vault', icon: 'cube-outline' },
+  { name: 'settings', route: 'settings', icon: 'settings-outline' },
+] as const satisfies { name: string; route: string; icon: IconName }[];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const activeRoute = state.routes[state.index]?.name;
+  const isInVault = activeRoute === 'vault';
+
+  const tabs = TABS.map(({ name, route, icon }) => {
+    const isActive = route === activeRoute;
+    const color = isActive ? 'gain' : 'muted';
+    return (
+      <Touchable
+        key={name}
+        testID={`tab-${name}`}
+        aria-current={isActive && 'page'}
+        accessibilityState={{ selected: isActive }}
+        className="flex-1"
+        faceClassName="web:fit-frame min-h-14 items-center justify-center gap-0.5"
+        onPress={() => navigation.navigate(route)}>
+        <Icon name={icon} color={color} />
+        <Figure size="caption" weight={isActive ? 'bold' : 'regular'} tone={color}>
+          {t(`tab.${name}`)}
+        </Figure>
+      </Touchable>
+    );
+  });
+
+  return (
+    <View
+      role="navigation"
+      className="flex-row items-center border-t border-line bg-page px-2 pt-1"
+      style={{ paddingBottom: Math.max(insets.bottom, 4) }}>
+      {tabs.slice(0, 2)}
+      <Touchable
+        testID="add"
+        aria-label={isInVault ? t('purchase.add') : t('holding.add')}
+        className="flex-1"
+        faceClassName="min-h-14 items-center justify-center"
+        onPress={() => router.navigate(isInVault ? '/purchase/new' : '/holding/new')}>
+        <Icon name="add-circle-outline" color="ink" size={42} />
+      </Touchable>
+      {tabs.slice(2)}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+import { runExpo } from './runExpo';
+
+void runExpo(process.argv.slice(2)).then(process.exit);

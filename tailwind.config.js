@@ -17,6 +17,7 @@ module.exports = {
     fontSize: mapValues(typeScale, (pixels) => `${pixels / 16}rem`),
     spacing: Object.fromEntries(steps.map((step) => [step, `${step * 4}px`])),
     borderRadius: { control: '12px', card: '16px', sheet: '20px', full: '9999px' },
+    fontFamily: { sans: ['-apple-system', 'Segoe UI', 'Roboto', 'Helvetica', 'sans-serif'] },
     extend: { maxWidth: { phone: '480px' } },
   },
   plugins: [

@@ -3,5 +3,5 @@ export { findCoin, searchCoins } from './model/coins';
 export { isFarAbove, ownRateMarker, rateGap } from './model/ownRate';
 export { PriceFeed, usePriceFeed } from './model/PriceFeed';
 export { CASH_RATE_PLACES, coinRate, convert, deriveRates, type Rates } from './model/rates';
-export { isStale, priceTime, type PriceSnapshot } from './model/snapshot';
+export { isStale, priceTime } from './model/snapshot';
 export { SampleBadge } from './ui/SampleBadge';

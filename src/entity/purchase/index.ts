@@ -6,6 +6,5 @@ export {
   suggestSaleRate,
   valuePurchase,
   type GoldPricing,
-  type Outcome,
 } from './model/valuePurchase';
 export { valueSafes, type Safe } from './model/valueSafes';

@@ -20,7 +20,7 @@ export function storedQuery<Data>(
 ): StoredQuery<Data> {
   return queryOptions<Data>({
     queryKey: [name],
-    queryFn: async ({ client }) => (await client.ensureQueryData(storeQuery)).read(read),
+    queryFn: async ({ client }) => (await client.query(storeQuery)).read(read),
   });
 }
 
@@ -29,7 +29,7 @@ export function useCommit(): (...changes: Change[]) => Promise<void> {
   const client = useQueryClient();
   return useCallback(
     async (...changes) => {
-      const store = await client.ensureQueryData(storeQuery);
+      const store = await client.query(storeQuery);
       await store.write(changes);
       changes.forEach((change) => change.show(client));
     },

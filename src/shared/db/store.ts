@@ -12,7 +12,7 @@ export interface Change {
   erases?: boolean;
 }
 
-export interface Store {
+interface Store {
   read: <Result>(task: (db: SQLiteDatabase) => Promise<Result>) => Promise<Result>;
   write: (changes: readonly Change[]) => Promise<void>;
 }

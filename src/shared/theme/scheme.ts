@@ -5,9 +5,9 @@ import palette from './palette.json';
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 
 export type ThemeChoice = (typeof THEME_CHOICES)[number];
-export type Scheme = keyof typeof palette;
+type Scheme = keyof typeof palette;
 export type ColorRole = keyof typeof palette.light;
-export type Colors = Record<ColorRole, string>;
+type Colors = Record<ColorRole, string>;
 
 export const SchemeContext = createContext<Scheme>('light');
 

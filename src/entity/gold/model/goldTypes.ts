@@ -14,7 +14,7 @@ export const GOLD_TYPES = [
 ] as const;
 
 export type GoldType = (typeof GOLD_TYPES)[number];
-export type GoldUnit = 'grams' | 'pieces';
+type GoldUnit = 'grams' | 'pieces';
 
 /** Fine grams in one coin. These already allow for the coins' 22 karat. */
 export const COIN_FINE_GRAMS: Partial<Record<GoldType, string>> = {

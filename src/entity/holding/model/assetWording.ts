@@ -7,7 +7,7 @@ import { CURRENCY_SYMBOLS, type Amount, type Currency } from '~/shared/money';
 
 import type { Asset } from './holding';
 
-export interface AssetWording {
+interface AssetWording {
   name: string;
   glyph: string;
   ownRateLabel: string;

@@ -11,7 +11,7 @@ export interface Pricing {
   currency: Currency;
 }
 
-export interface HoldingValue {
+interface HoldingValue {
   rate: Amount;
   value: Amount;
   /** The pricing's currency, except for an own rate that cannot be converted yet. */

@@ -13,7 +13,7 @@ const FETCH_KEY = ['priceFetch'];
 const REFRESH_EVERY_MS = 5 * 60_000;
 const MIN_GAP_MS = 60_000;
 
-export interface PriceFeedState {
+interface PriceFeedState {
   hasSource: boolean;
   isFetching: boolean;
   failure: PriceFailure | 'notSaved' | null;

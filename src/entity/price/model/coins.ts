@@ -1,6 +1,6 @@
 import catalogue from './coins.json';
 
-export interface Coin {
+interface Coin {
   id: string;
   symbol: string;
   name: string;

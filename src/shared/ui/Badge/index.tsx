@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Text as NativeText, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '../Text';
+import { GlyphText } from './GlyphText';
 
 const TINTS = {
   gold: { ground: 'bg-track', tone: 'on-track', ink: 'text-on-track' },
@@ -37,9 +38,7 @@ export function Glyph({ text, tint }: Props): ReactElement {
   const { ground, ink } = TINTS[tint];
   return (
     <View aria-hidden className={clsx('size-10 items-center justify-center rounded-full', ground)}>
-      <NativeText allowFontScaling={false} className={clsx('text-[15px] font-bold', ink)}>
-        {text}
-      </NativeText>
+      <GlyphText text={text} className={clsx('text-[15px] font-bold', ink)} />
     </View>
   );
 }

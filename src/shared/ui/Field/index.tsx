@@ -27,7 +27,7 @@ export function Field(props: FieldProps & { children: ReactNode }): ReactElement
   return (
     <View className="gap-2">
       <SpreadRow>
-        <Text size="detail" weight="medium" className="shrink">
+        <Text testID={`${id}-label`} size="detail" weight="medium" className="shrink">
           {label}
         </Text>
         {labelAction && <View className="-my-2">{labelAction}</View>}

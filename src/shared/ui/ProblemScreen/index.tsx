@@ -29,7 +29,7 @@ export function ProblemScreen({ title, text, actionLabel, onAction }: Props): Re
           <Alert size="body" tone="muted">
             {text}
           </Alert>
-          <Button label={actionLabel} onPress={onAction} />
+          <Button testID="problem-action" label={actionLabel} onPress={onAction} />
         </View>
       </ScrollView>
     </View>

@@ -42,7 +42,11 @@ export function Switcher<Value extends string>(props: Props<Value>): ReactElemen
             aria-checked={choice === value}
             onPress={() => choice !== value && onChange(choice)}
             className="min-h-12 flex-1 items-center justify-center rounded-full p-2 active:opacity-60 web:fit-frame">
-            <Figure size="detail" weight="bold" tone={choice === value ? 'on-thumb' : 'on-track'}>
+            <Figure
+              maxFontSizeMultiplier={1.5}
+              size="detail"
+              weight="bold"
+              tone={choice === value ? 'on-thumb' : 'on-track'}>
               {labelOf(choice)}
             </Figure>
           </Pressable>

@@ -5,9 +5,10 @@ import type { FitToWidth } from './fitToWidth';
 const EMS_PER_CHARACTER = 0.6;
 
 /** Browsers cannot shrink text to fit, so its size is capped by the nearest `fit-frame`. */
-export const fitToWidth: FitToWidth = (text, fontSize) => ({
-  style: {
-    fontSize: `min(${fontSize / 16}rem, ${100 / (text.length * EMS_PER_CHARACTER)}cqw)`,
-    whiteSpace: 'nowrap',
-  } as unknown as TextStyle,
-});
+export const fitToWidth: FitToWidth = (text, fontSize, maxScale) => {
+  const limits = [`${fontSize / 16}rem`, `${100 / (text.length * EMS_PER_CHARACTER)}cqw`];
+  if (maxScale) limits.push(`${fontSize * maxScale}px`);
+  return {
+    style: { fontSize: `min(${limits.join()})`, whiteSpace: 'nowrap' } as unknown as TextStyle,
+  };
+};

@@ -58,7 +58,11 @@ export function Text({
 
 /** One line with tabular digits, which shrinks where it would otherwise be cut or broken. */
 export function Figure(props: Props & { children: string }): ReactElement {
-  const fit = fitToWidth(props.children, typeScale[props.size ?? 'body']);
+  const fit = fitToWidth(
+    props.children,
+    typeScale[props.size ?? 'body'],
+    props.maxFontSizeMultiplier
+  );
   return <Text {...props} {...fit} style={[TABULAR, fit.style]} />;
 }
 

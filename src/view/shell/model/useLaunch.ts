@@ -16,10 +16,10 @@ type LaunchState = 'loading' | 'ready' | StorageProblem;
 async function loadRecords(client: QueryClient): Promise<LaunchState> {
   try {
     await Promise.all([
-      client.fetchQuery(holdingTable.query),
-      client.fetchQuery(purchaseTable.query),
-      client.fetchQuery(goldEditTable.query),
-      client.fetchQuery(snapshotQuery),
+      client.query(holdingTable.query),
+      client.query(purchaseTable.query),
+      client.query(goldEditTable.query),
+      client.query(snapshotQuery),
     ]);
     return 'ready';
   } catch (error) {

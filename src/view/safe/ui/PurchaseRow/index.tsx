@@ -21,7 +21,6 @@ export function PurchaseRow({ purchase, pricing }: Props): ReactElement {
   const outcome = valuePurchase(purchase, pricing);
 
   const quantity = goldQuantity(goldType, toAmount(purchase.quantity), format, t);
-  const value = format.money(outcome.value, costCurrency);
   const profit = format.profit(outcome.profit, costCurrency);
   const percent = format.signedPercent(outcome.percent);
   const marker =
@@ -42,15 +41,13 @@ export function PurchaseRow({ purchase, pricing }: Props): ReactElement {
       details={[
         `${quantity} · ${format.day(purchase.purchasedOn)}`,
         `${t('vault.cost')} ${format.money(outcome.cost, costCurrency)}`,
+        `${t('vault.value')} ${format.money(outcome.value, costCurrency)}`,
       ]}
       ownRateMarker={marker}
       note={format.isMasked ? undefined : purchase.note}
-      spokenFigures={[`${t('vault.value')} ${value}`, `${t('vault.profit')} ${profit}`, percent]}
+      spokenFigures={[profit, percent]}
       onPress={() => router.navigate(`/purchase/${purchase.id}`)}>
-      <Figure testID="row-value" weight="bold">
-        {value}
-      </Figure>
-      <Figure testID="row-profit" size="detail" tone={profitTone(outcome.profit, format)}>
+      <Figure testID="row-profit" weight="bold" tone={profitTone(outcome.profit, format)}>
         {profit}
       </Figure>
       <Figure testID="row-percent" size="detail" tone={profitTone(outcome.percent, format)}>

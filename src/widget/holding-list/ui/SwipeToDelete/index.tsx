@@ -25,7 +25,8 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
           role="button"
           className="flex-1 items-center justify-center bg-loss active:opacity-80"
           onPress={() => {
-            swipeable.current?.close();
+            swipeable.current?.reset();
+            setIsSwiped(false);
             onDelete();
           }}>
           <Icon name="trash-outline" color="page" size={20} />

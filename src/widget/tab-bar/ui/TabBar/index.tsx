@@ -31,7 +31,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         faceClassName="web:fit-frame min-h-14 items-center justify-center gap-0.5"
         onPress={() => navigation.navigate(route)}>
         <Icon name={icon} color={color} />
-        <Figure size="caption" weight={isActive ? 'bold' : 'regular'} tone={color}>
+        <Figure
+          maxFontSizeMultiplier={1.2}
+          size="caption"
+          weight={isActive ? 'bold' : 'regular'}
+          tone={color}>
           {t(`tab.${name}`)}
         </Figure>
       </Touchable>

@@ -1,0 +1,54 @@
+import { databaseBytes, refuseWrites, storedRows } from '#test/database';
+import { aHolding, aPurchase } from '#test/records';
+import { holdingTable } from '~/entity/holding';
+import { purchaseTable } from '~/entity/purchase';
+
+import { openStore } from '../store';
+
+test('overlapping writes take turns, and one that fails spoils no other', async () => {
+  const store = await openStore();
+  refuseWrites('purchases');
+  const outcomes = await Promise.allSettled([
+    store.write([holdingTable.put(aHolding({ id: 'first' }))]),
+    store.write([holdingTable.put(aHolding({ id: 'undone' })), purchaseTable.put(aPurchase())]),
+    store.read(holdingTable.read),
+    store.write([holdingTable.put(aHolding({ id: 'last' }))]),
+  ]);
+
+  expect(outcomes.map(({ status }) => status)).toEqual([
+    'fulfilled',
+    'rejected',
+    'fulfilled',
+    'fulfilled',
+  ]);
+  expect(outcomes[2].value.rows).toMatchObject([{ id: 'first' }]);
+  expect(storedRows('holdings').map(({ id }) => id)).toEqual(['first', 'last']);
+});
+
+test('an error carries nothing of what SQLite said', async () => {
+  const store = await openStore();
+  const error = await store
+    .write([{ write: (db) => db.execAsync('40 gold coins') }])
+    .catch((thrown) => thrown);
+  expect([error.message, error.cause]).toEqual(['Storage problem: unusable', undefined]);
+});
+
+test('a deleted note is gone from the files, also after its row has moved between pages', async () => {
+  const store = await openStore();
+  const noteOf = (index) => `<note ${index}>`;
+  const holdings = Array.from({ length: 300 }, (_, index) => aHolding({ note: noteOf(index) }));
+  await store.write(holdings.map(holdingTable.put));
+  await store.write(
+    holdings.map((holding, index) =>
+      holdingTable.put({ ...holding, note: holding.note.padEnd((index * 37) % 200, '.') })
+    )
+  );
+
+  for (let index = 0; index < holdings.length; index += 7) {
+    expect(databaseBytes().includes(noteOf(index))).toBe(true);
+    await store.write([holdingTable.remove(holdings[index].id)]);
+    expect(databaseBytes().includes(noteOf(index))).toBe(false);
+  }
+  const kept = holdings.filter((_, index) => index % 7 !== 0);
+  expect(storedRows('holdings').map(({ id }) => id)).toEqual(kept.map(({ id }) => id));
+});

@@ -1,0 +1,78 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+
+import { storeRecords } from './database';
+
+const PICKERS = ['gold-type', 'currency', 'coin', 'own-rate-currency', 'cost-currency'];
+
+/** Lets `ms` pass on the fake clock, along with all the work that falls in it. */
+export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Starts the real routes on whatever is stored. */
+export async function openApp(initialUrl = '/') {
+  renderRouter('src/app', { initialUrl });
+  await wait();
+  await wait();
+}
+
+export async function restartApp() {
+  screen.unmount();
+  await openApp();
+}
+
+/** Opens the app of a saver who is past the first launch. */
+export async function launch({ holdings = [], purchases = [], url = '/', ...settings } = {}) {
+  await storeRecords({ holdings, purchases });
+  await AsyncStorage.setItem(
+    'settings',
+    JSON.stringify({ onboarded: true, displayCurrency: 'TRY', ...settings })
+  );
+  await openApp(url);
+}
+
+export const see = (id) => screen.getByTestId(id);
+
+export const isShown = (id) => screen.queryAllByTestId(id).length > 0;
+
+export const textOf = (node) =>
+  typeof node === 'string' ? node : node.children.map(textOf).join('');
+
+/** The text of each element with this test id. */
+export const read = (id, parent = screen.root) => within(parent).queryAllByTestId(id).map(textOf);
+
+export async function tap(...ids) {
+  for (const id of ids) {
+    fireEvent.press(screen.getAllByTestId(id)[0]);
+    await wait();
+  }
+}
+
+async function pickDate(date) {
+  await tap('date');
+  if (Platform.OS === 'android') {
+    act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
+    return wait();
+  }
+  fireEvent(see('calendar'), 'valueChange', {}, date);
+  await tap('date-done');
+}
+
+/** Fills in a form, in the order given, by test id. */
+export async function enter(entries) {
+  for (const [id, value] of Object.entries(entries)) {
+    if (id === 'kind') await tap(`kind-${value}`);
+    else if (id === 'date') await pickDate(value);
+    else if (PICKERS.includes(id)) await tap(id, `option-${value}`);
+    else fireEvent.changeText(see(id), value);
+    await wait();
+  }
+}
+
+export async function add(entries) {
+  await tap('add');
+  await enter(entries);
+  await tap('save');
+}

@@ -44,7 +44,13 @@ module.exports = defineConfig([
       'security/detect-non-literal-fs-filename': 'off',
     },
   },
-  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+    rules: { 'security/detect-non-literal-require': 'off' },
+  },
+  // Playwright reads a fixture's needs from its first parameter, so it must be a pattern.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: ['{src,scripts,bench}/**/*.{ts,tsx}'],
     ignores: ['**/__tests__/**'],

@@ -1,0 +1,105 @@
+import { expect, test } from './support/fixtures';
+import { axeViolations, smallTargets, spilledText } from './support/inspect';
+import { doubleText, settle, tour } from './support/tour';
+
+for (const language of ['tr', 'en']) {
+  for (const colorScheme of ['light', 'dark']) {
+    test(`every screen meets WCAG AA in ${language}, ${colorScheme}`, async ({
+      saver,
+      page,
+      standIn,
+    }) => {
+      test.slow();
+      await page.emulateMedia({ colorScheme });
+      await tour(saver, standIn, language, async (screen) => {
+        await settle(page);
+        expect.soft(await axeViolations(page), screen).toEqual([]);
+        expect.soft(await smallTargets(page), screen).toEqual([]);
+      });
+    });
+  }
+}
+
+test.describe('at 320 px with text at 200%', () => {
+  test.use({ viewport: { width: 320, height: 640 } });
+  test.beforeEach(({ page }) => doubleText(page));
+
+  test('no Turkish text spills on any screen', async ({ saver, page, standIn }) => {
+    test.slow();
+    await tour(saver, standIn, 'tr', async (screen) => {
+      await settle(page);
+      // A swiped row is meant to be partly off the screen.
+      if (screen !== 'portfolio-swiped') expect.soft(await spilledText(page), screen).toEqual([]);
+    });
+  });
+
+  test('₺1.234.567.890,12 stays whole, on one line', async ({ saver, page }) => {
+    await saver.start('tr');
+    await saver.add({ kind: 'currency', quantity: '1.234.567.890,12' });
+    for (const figure of [saver.see('total'), saver.see('row-value')]) {
+      await expect(figure).toHaveText('₺1.234.567.890,12');
+      const fontSize = await figure.evaluate((node) => parseFloat(getComputedStyle(node).fontSize));
+      expect(fontSize).toBeGreaterThanOrEqual(20);
+      expect((await figure.boundingBox()).height).toBeLessThan(2 * fontSize);
+    }
+    expect(await spilledText(page)).toEqual([]);
+  });
+});
+
+test('the system theme is followed while the app is open, in sheets too', async ({
+  saver,
+  page,
+}) => {
+  await saver.start();
+  await saver.tap('add', 'gold-type');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(saver.see('option-gram')).toHaveCSS('background-color', 'rgb(31, 32, 35)');
+  await page.emulateMedia({ colorScheme: 'light' });
+  await expect(saver.see('option-gram')).toHaveCSS('background-color', 'rgb(245, 246, 248)');
+});
+
+test('a launch never shows the wrong theme or language', async ({ saver, page }) => {
+  await saver.start('tr');
+  await saver.tap('tab-settings', 'theme-dark', 'tab-portfolio');
+  await page.addInitScript(() => {
+    window.frameLog = [];
+    (function record() {
+      const { body, documentElement } = document;
+      if (body)
+        window.frameLog.push(`${getComputedStyle(documentElement).colorScheme}: ${body.innerText}`);
+      requestAnimationFrame(record);
+    })();
+  });
+  await page.reload();
+  await expect(saver.text('Henüz varlık yok')).toBeVisible();
+  const frames = await page.evaluate(() => window.frameLog);
+  expect(frames.length).toBeGreaterThan(0);
+  expect(
+    frames.filter((frame) => !frame.startsWith('dark:') || frame.includes('Portfolio'))
+  ).toEqual([]);
+});
+
+test('with reduced motion, nothing animates', async ({ saver, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await saver.start();
+  await page.evaluate(() => {
+    window.motions = [];
+    addEventListener('transitionend', ({ elapsedTime }) => window.motions.push(elapsedTime));
+    addEventListener('animationend', ({ elapsedTime }) => window.motions.push(elapsedTime));
+  });
+  await saver.tap('display-GBP', 'add', 'gold-type');
+  await settle(page);
+  expect((await page.evaluate(() => window.motions)).filter(Boolean)).toEqual([]);
+});
+
+test('the keyboard reaches only the screen in view', async ({ saver, page }) => {
+  await saver.start();
+  await saver.tap('tab-settings');
+  const reached = new Set();
+  for (let press = 0; press < 25; press++) {
+    await page.keyboard.press('Tab');
+    reached.add(await page.evaluate(() => document.activeElement.dataset.testid));
+  }
+  expect(reached).toContain('theme-dark');
+  expect(reached).not.toContain('display-TRY');
+});

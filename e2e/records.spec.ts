@@ -1,0 +1,80 @@
+import { expect, test } from './support/fixtures';
+import { Saver } from './support/Saver';
+
+test('a second tab explains itself, and opens the records once the first is closed', async ({
+  saver,
+  page,
+  context,
+}) => {
+  await saver.start();
+  await saver.add({ quantity: '1' });
+
+  const second = new Saver(await context.newPage());
+  await second.page.goto('/');
+  await expect(second.see('problem')).toContainText('open in another tab');
+  await saver.add({ quantity: '2' });
+
+  await page.close();
+  await second.tap('problem-action');
+  await expect(second.see('row-value')).toHaveText(['$77.16', '$154.32']);
+});
+
+test('a note comes back exactly as typed, and stays text', async ({ saver, page }) => {
+  const note = `İş 🪙 "a" 'b'); DROP TABLE holdings; <b>bold</b> {{count}}\n  ?1`;
+  await saver.start();
+  await saver.add({ quantity: '1', note });
+  await page.reload();
+  await expect(saver.see('holding-row')).toContainText('<b>bold</b> {{count}}');
+  await saver.tap('holding-row');
+  await expect(saver.see('note')).toHaveValue(note);
+});
+
+test('a double click on Save makes one record', async ({ saver, page }) => {
+  await saver.start();
+  await saver.tap('add');
+  await saver.enter({ quantity: '1' });
+  await saver.see('save').dblclick();
+  await expect(saver.see('toast')).toBeVisible();
+  await page.goto('/');
+  await expect(saver.see('row-value')).toHaveText(['$77.16']);
+});
+
+test("deleting a safe's last purchase lands on the Vault", async ({ saver }) => {
+  await saver.start();
+  await saver.tap('tab-vault');
+  await saver.add({ quantity: '1', cost: '70' });
+  await saver.tap('safe-USD', 'purchase-row', 'delete', 'confirm');
+  await expect(saver.text('Record your first gold purchase')).toBeVisible();
+  await saver.add({ quantity: '1', cost: '75' });
+  await expect(saver.see('safe-cost')).toHaveText('$75.00');
+});
+
+test.describe('across time zones', () => {
+  // The test sets the zone itself, which it can do only if the context has none.
+  test.use({ timezoneId: ({}, provide) => provide(undefined) });
+
+  test('a purchase at 00:30 in Istanbul on 1 March is still 1 March in New York', async ({
+    saver,
+    page,
+    context,
+  }) => {
+    const browserSession = await context.newCDPSession(page);
+    const flyTo = (timezoneId) =>
+      browserSession.send('Emulation.setTimezoneOverride', { timezoneId });
+    await flyTo('Europe/Istanbul');
+    await page.clock.install({ time: '2026-03-01T00:30:00+03:00' });
+    await saver.start();
+    await saver.tap('tab-vault');
+    await saver.add({ quantity: '1', cost: '70' });
+
+    await flyTo('America/New_York');
+    await page.reload();
+    await expect(saver.see('price-time')).toContainText('28 Feb 2026');
+    await saver.tap('safe-USD');
+    await expect(saver.see('purchase-row')).toContainText('1 Mar 2026');
+    await saver.tap('purchase-row');
+    await saver.enter({ note: 'landed' });
+    await saver.save();
+    await expect(saver.see('purchase-row')).toContainText(/1 Mar 2026.*landed/);
+  });
+});

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 import { storeRecords } from './database';
 
@@ -43,9 +43,16 @@ export const textOf = (node) =>
 /** The text of each element with this test id. */
 export const read = (id, parent = screen.root) => within(parent).queryAllByTestId(id).map(textOf);
 
+/** iOS reports that a modal has gone, which Jest's stand-in for one does not. */
+function reportDismissals() {
+  const gone = screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => !props.visible);
+  if (Platform.OS === 'ios') gone.forEach(({ props }) => act(() => props.onDismiss()));
+}
+
 export async function tap(...ids) {
   for (const id of ids) {
     fireEvent.press(screen.getAllByTestId(id)[0]);
+    reportDismissals();
     await wait();
   }
 }

@@ -1,9 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 
 import { Text } from '../Text';
-import { GlyphText } from './GlyphText';
 
 const TINTS = {
   gold: { ground: 'bg-track', tone: 'on-track', ink: 'text-on-track' },
@@ -38,7 +37,9 @@ export function Glyph({ text, tint }: Props): ReactElement {
   const { ground, ink } = TINTS[tint];
   return (
     <View aria-hidden className={clsx('size-10 items-center justify-center rounded-full', ground)}>
-      <GlyphText text={text} className={clsx('text-[15px] font-bold', ink)} />
+      <NativeText allowFontScaling={false} className={clsx('text-[15px] font-bold', ink)}>
+        {text}
+      </NativeText>
     </View>
   );
 }

@@ -1,9 +1,11 @@
 import { clsx } from 'clsx';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Alert } from '../Alert';
 import { Icon } from '../Icon';
+import { Text } from '../Text';
 
 interface Props {
   text: string;
@@ -14,6 +16,8 @@ interface Props {
 }
 
 export function Banner({ text, isError, testID, children }: Props): ReactElement {
+  // Covered screens have the same banners, and only the one in view should be spoken.
+  const Message = useIsFocused() ? Alert : Text;
   return (
     <View
       testID={testID}
@@ -27,7 +31,7 @@ export function Banner({ text, isError, testID, children }: Props): ReactElement
         size={20}
       />
       <View className="flex-1">
-        <Alert>{text}</Alert>
+        <Message size="detail">{text}</Message>
         {children && <View className="-mb-2 items-start">{children}</View>}
       </View>
     </View>

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
@@ -21,8 +22,19 @@ interface Props extends Question {
 
 export function ConfirmSheet({ canConfirm = true, ...props }: Props): ReactElement {
   const { t } = useTranslation();
+  const [isLeaving, setIsLeaving] = useState(false);
+
+  function act(): void {
+    props.onClose();
+    props.onConfirm();
+  }
+
+  // The answer may close the form under the sheet, and iOS can drop a dismissal that starts
+  // before another has ended.
+  const confirm = Platform.OS === 'ios' ? () => setIsLeaving(true) : act;
+
   return (
-    <Sheet title={props.title} onClose={props.onClose}>
+    <Sheet title={props.title} onClose={props.onClose} onceGone={isLeaving ? act : undefined}>
       {props.paragraphs.map((paragraph) => (
         <Text key={paragraph} tone="muted">
           {paragraph}
@@ -35,10 +47,7 @@ export function ConfirmSheet({ canConfirm = true, ...props }: Props): ReactEleme
         variant={props.isDestructive ? 'danger' : 'primary'}
         label={props.confirmLabel}
         disabled={!canConfirm}
-        onPress={() => {
-          props.onClose();
-          props.onConfirm();
-        }}
+        onPress={confirm}
       />
       <Button
         testID="cancel"

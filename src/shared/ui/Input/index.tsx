@@ -31,7 +31,7 @@ export function Input(props: InputProps): ReactElement {
   return (
     <Field id={id} label={label} labelAction={labelAction} hint={hint} error={error}>
       <View className="flex-row flex-wrap gap-2">
-        <View className="shrink grow basis-[9rem]">
+        <View className="grow basis-[9rem] web:shrink">
           <View className={controlBox(Boolean(error), isFocused)}>
             <TextInput
               testID={id}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { Platform, Pressable, View, type PressableProps } from 'react-native';
 
 import { Badge, Glyph, type Tint } from '../Badge';
 import { Text } from '../Text';
@@ -32,13 +32,15 @@ export function ListRow({
   return (
     <Pressable
       role="button"
-      aria-label={sentence.join(', ')}
+      // A browser makes the same sentence from the row's own text.
+      aria-label={Platform.OS === 'web' ? undefined : sentence.join(', ')}
       className="flex-row gap-3 px-6 py-2.5 active:bg-card"
       {...props}>
       <Glyph text={glyph} tint={tint} />
       <View className="flex-1 gap-0.5 web:fit-frame">
         <View className="flex-row flex-wrap gap-x-3">
-          <View className="shrink grow basis-[7.5rem]">
+          {/* On a phone, a lone child that may also shrink loses its basis and is squeezed. */}
+          <View className="grow basis-[7.5rem] web:shrink">
             <Text>{title}</Text>
             {details.map((detail, index) => (
               <Text key={index} size="detail" tone="muted">

@@ -15,16 +15,15 @@ const FILL = { flex: 1, justifyContent: 'flex-end' } as const;
 interface Props {
   title: string;
   onClose: () => void;
+  /** Makes the sheet leave, and is called when it has left. Only iOS reports that. */
+  onceGone?: () => void;
   /** Stays in view while the rest scrolls. */
   pinned?: ReactNode;
   children: ReactNode;
 }
 
-/**
- * A bottom sheet, open for as long as it is mounted. It leaves without an animation, because iOS
- * drops a screen's dismissal that starts while another is still running.
- */
-export function Sheet({ title, onClose, pinned, children }: Props): ReactElement {
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, onceGone, pinned, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const header = (
@@ -37,6 +36,8 @@ export function Sheet({ title, onClose, pinned, children }: Props): ReactElement
   return (
     <Modal
       transparent
+      visible={!onceGone}
+      onDismiss={onceGone}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}

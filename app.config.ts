@@ -66,6 +66,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
+  experiments: { reactCompiler: true },
   extra: {
     priceUrl: process.env.PRICE_URL || undefined,
     priceTableKey: process.env.PRICE_TABLE_KEY || undefined,

@@ -91,6 +91,11 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/#[0-9a-f]{3,8}\\b|rgba?\\(/i]', message: 'Use the palette.' },
+        {
+          selector:
+            'JSXOpeningElement:has(> JSXAttribute[name.name=className]) > JSXAttribute[name.name=style] > * > ArrayExpression',
+          message: 'NativeWind changes a style array in place. Pass one object.',
+        },
       ],
       'i18next/no-literal-string': [
         'error',

@@ -1,6 +1,12 @@
 function phoneProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [untransformed, ...otherPatterns] = preset.transformIgnorePatterns;
+  // Metro runs the React Compiler, so the tests do too.
+  const [babelJest, options] = preset.transform['\\.[jt]sx?$'];
+  const babel = [
+    babelJest,
+    { ...options, caller: { ...options.caller, supportsReactCompiler: true } },
+  ];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -10,7 +16,7 @@ function phoneProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     // Some of msw's dependencies ship only as ES modules.
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: [
       untransformed.replace('(?!(', '(?!(rettime|until-async|@open-draft|'),
       ...otherPatterns,

@@ -103,3 +103,21 @@ test('the keyboard reaches only the screen in view', async ({ saver, page }) => 
   expect(reached).toContain('theme-dark');
   expect(reached).not.toContain('display-TRY');
 });
+
+test('a figure changes colour when a loss becomes a gain, and a row is read as a whole', async ({
+  saver,
+}) => {
+  await saver.start();
+  await saver.tap('tab-vault');
+  await saver.add({ quantity: '1', cost: '87.16', date: '2025-03-14' });
+  await saver.tap('safe-USD');
+  await expect(saver.see('safe-profit')).toHaveCSS('color', 'rgb(194, 47, 52)');
+  await saver.tap('purchase-row');
+  await saver.enter({ cost: '67.16' });
+  await saver.save();
+
+  await expect(saver.see('safe-profit')).toHaveCSS('color', 'rgb(86, 117, 17)');
+  await expect(saver.see('purchase-row')).toHaveAccessibleName(
+    'Gram gold, 24 karat 1 g · 14 Mar 2025 Cost $67.16 Current value $77.16 +$10.00 +14.89%'
+  );
+});

@@ -78,3 +78,26 @@ test.describe('across time zones', () => {
     await expect(saver.see('purchase-row')).toContainText(/1 Mar 2026.*landed/);
   });
 });
+
+test('a long list draws only the rows near the view, also under another screen', async ({
+  saver,
+  page,
+}) => {
+  await saver.start();
+  for (let grams = 1; grams <= 30; grams++) await saver.add({ quantity: String(grams) });
+  await saver.tap('add');
+  await expect(saver.see('toast')).toBeHidden();
+  expect(await page.getByTestId('holding-row').count()).toBeLessThan(25);
+  await saver.tap('close');
+
+  await saver.swipe(saver.see('holding-row').filter({ hasText: '$77.16$77.16' }));
+  await expect(saver.see('row-delete')).toBeVisible();
+  await page.mouse.wheel(0, 5000);
+  await expect(saver.text('30 g × $77.16')).toBeInViewport();
+  // A recycled row must not show the swipe of the record that it held before.
+  await expect(saver.see('row-delete')).toBeHidden();
+  const lefts = await saver
+    .see('holding-row')
+    .evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().left));
+  expect(new Set(lefts)).toEqual(new Set([0]));
+});

@@ -17,7 +17,7 @@ export const smallTargets = (page) =>
         'button, input, textarea, [role=button], [role=radio], [role=switch]'
       ),
     ]
-      .filter((control) => control.checkVisibility({ visibilityProperty: true }))
+      .filter((control) => control.checkVisibility())
       .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
       .map((control) => control.outerHTML.slice(0, 200))
   );
@@ -41,7 +41,7 @@ export const spilledText = (page) =>
     const spilled = [];
     while (walker.nextNode()) {
       const text = walker.currentNode;
-      if (!text.parentElement.checkVisibility({ visibilityProperty: true })) continue;
+      if (!text.parentElement.checkVisibility()) continue;
       spilled.push(
         ...[...text.data.matchAll(/\S+/g)].filter((word) => spills(text, word)).map(String)
       );

@@ -1,2 +1,3 @@
+export { InLanguage, useLanguage } from './InLanguage';
 export { LANGUAGES, NOTATIONS, type Language } from './languages';
-export { translator, useLanguage } from './translator';
+export { translator } from './translator';

@@ -1,7 +1,5 @@
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
 
-import type { Language } from './languages';
 import { en, type Wording } from './locales/en';
 import { tr } from './locales/tr';
 
@@ -13,11 +11,9 @@ declare module 'i18next' {
 
 export const translator = createInstance();
 
-void translator.use(initReactI18next).init({
+void translator.init({
   lng: 'en',
   resources: { en: { translation: en }, tr: { translation: tr } },
   initAsync: false,
   interpolation: { escapeValue: false },
 });
-
-export const useLanguage = (): Language => useTranslation().i18n.language as Language;

@@ -19,6 +19,7 @@ export { OptionList } from './OptionList';
 export { Picker } from './Picker';
 export { ProblemScreen, RouteCrash } from './ProblemScreen';
 export { Profit, profitTone } from './Profit';
+export { RecordList } from './RecordList';
 export { HomeBarSpace, Screen, ScreenBody } from './Screen';
 export { Sheet } from './Sheet';
 export { Switcher } from './Switcher';

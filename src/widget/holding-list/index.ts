@@ -1,1 +1,2 @@
+export { PortfolioFigures, usePortfolioFigures } from './model/PortfolioFigures';
 export { HoldingList } from './ui/HoldingList';

@@ -10,17 +10,15 @@ import type { Asset } from './holding';
 interface AssetWording {
   name: string;
   glyph: string;
-  ownRateLabel: string;
   quantity: (amount: Amount) => string;
   rate: (amount: Amount | null, currency: Currency) => string;
 }
 
 export function describeAsset(asset: Asset, format: Format, t: TFunction): AssetWording {
-  const usual = { ownRateLabel: t('ownRate.marker'), rate: format.rate };
   switch (asset.kind) {
     case 'gold':
       return {
-        ...usual,
+        rate: format.rate,
         name: goldName(asset, t),
         glyph: goldGlyph(asset),
         quantity: (amount) => goldQuantity(asset.goldType, amount, format, t),
@@ -29,13 +27,12 @@ export function describeAsset(asset: Asset, format: Format, t: TFunction): Asset
       return {
         name: t(`currency.${asset.currencyCode}`),
         glyph: CURRENCY_SYMBOLS[asset.currencyCode],
-        ownRateLabel: t('ownRate.cashMarker'),
         quantity: (amount) => `${format.quantity(amount)} ${asset.currencyCode}`,
         rate: (amount, currency) => format.rate(amount, currency, CASH_RATE_PLACES),
       };
     case 'crypto':
       return {
-        ...usual,
+        rate: format.rate,
         name: findCoin(asset.coinId)?.name ?? asset.coinSymbol,
         glyph: asset.coinSymbol.charAt(0),
         quantity: (amount) => `${format.quantity(amount)} ${asset.coinSymbol}`,

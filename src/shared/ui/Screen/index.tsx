@@ -1,5 +1,3 @@
-import { clsx } from 'clsx';
-import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,13 +13,8 @@ interface Props {
 
 export function Screen({ title, left, right, children }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
-  // A browser keeps covered screens in the page, where the keyboard could still reach them.
-  const isCovered = !useIsFocused();
   return (
-    <View
-      role="main"
-      className={clsx('flex-1 bg-page web:fit-frame', isCovered && 'web:invisible')}
-      style={{ paddingTop: top }}>
+    <View role="main" className="flex-1 bg-page web:fit-frame" style={{ paddingTop: top }}>
       <View className="min-h-16 flex-row items-center px-3">
         <View className="w-11">{left}</View>
         <Heading aria-level={1} className="flex-1 text-center">

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
 import { typeScale } from '~/shared/theme';
 
@@ -63,7 +63,8 @@ export function Figure(props: Props & { children: string }): ReactElement {
     typeScale[props.size ?? 'body'],
     props.maxFontSizeMultiplier
   );
-  return <Text {...props} {...fit} style={[TABULAR, fit.style]} />;
+  // Not an array: NativeWind adds each render's classes to one, and the old colours would stay.
+  return <Text {...props} {...fit} style={StyleSheet.flatten([TABULAR, fit.style])} />;
 }
 
 export function Heading(props: Props): ReactElement {

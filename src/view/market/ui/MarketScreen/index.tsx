@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GOLD_TYPES, goldUnit } from '~/entity/gold';
@@ -26,9 +26,10 @@ export function MarketScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const snapshot = useSnapshot();
-  const pricing = usePricing(useSetting('displayCurrency'));
+  // These change only on other screens, which should not wait for this one to redraw.
+  const pricing = usePricing(useDeferredValue(useSetting('displayCurrency')));
+  const holdings = useDeferredValue(useHoldings().rows);
   const { rates, currency } = pricing;
-  const holdings = useHoldings().rows;
   const coins = useMemo(() => heldCoins(holdings), [holdings]);
 
   const spotRows = (unit: 'gram' | 'ounce'): PriceRow[] =>

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { newestFirst, useGoldPricing, usePurchases, valueSafes } from '~/entity/purchase';
-import { BackButton, HomeBarSpace, Screen } from '~/shared/ui';
+import { BackButton, HomeBarSpace, RecordList, Screen } from '~/shared/ui';
 import { HideAmountsButton } from '~/widget/hide-amounts';
 import { PullToRefresh } from '~/widget/price-status';
 
@@ -34,7 +33,7 @@ export function SafeScreen(): ReactElement | null {
       title={t(`vault.safe.${safe.currency}`)}
       left={<BackButton />}
       right={<HideAmountsButton />}>
-      <FlashList
+      <RecordList
         testID="purchases"
         data={purchases}
         renderItem={({ item }) => <PurchaseRow purchase={item} pricing={pricing} />}
@@ -42,8 +41,6 @@ export function SafeScreen(): ReactElement | null {
         ListHeaderComponent={<SafeSummary safe={safe} />}
         ListFooterComponent={HomeBarSpace}
         refreshControl={<PullToRefresh />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: 24 }}
       />
     </Screen>
   );

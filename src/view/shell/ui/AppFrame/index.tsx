@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useSetting } from '~/entity/settings';
+import { InLanguage } from '~/shared/i18n';
 import { ThemeRoot } from '~/shared/theme';
 import { ToastHost } from '~/shared/ui';
 
@@ -14,15 +15,17 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <ThemeRoot choice={useSetting('theme')}>
-          <DocumentLanguage />
-          <View className="flex-1 bg-page">
-            <View className="w-full max-w-phone flex-1 self-center">
-              {children}
-              <ToastHost />
+        <InLanguage language={useSetting('language')}>
+          <ThemeRoot choice={useSetting('theme')}>
+            <DocumentLanguage />
+            <View className="flex-1 bg-page">
+              <View className="w-full max-w-phone flex-1 self-center">
+                {children}
+                <ToastHost />
+              </View>
             </View>
-          </View>
-        </ThemeRoot>
+          </ThemeRoot>
+        </InLanguage>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

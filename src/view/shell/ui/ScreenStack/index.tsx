@@ -5,20 +5,23 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSetting } from '~/entity/settings';
 import { useColors, useScheme } from '~/shared/theme';
 
-const FORM = { presentation: 'fullScreenModal' } as const;
+import { inScreenSlot } from '../ScreenSlot';
+import { covering } from '../ScreenSlot/covering';
 
 function Routes(): ReactElement {
   const isOnboarded = useSetting('onboarded');
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <Stack screenOptions={{ headerShown: false, animation }}>
+    <Stack
+      screenLayout={inScreenSlot}
+      screenOptions={{ ...covering.page, headerShown: false, animation }}>
       <Stack.Protected guard={isOnboarded}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="safe/[currency]" />
         <Stack.Screen name="gold-table/index" />
-        <Stack.Screen name="gold-table/[type]" options={FORM} />
-        <Stack.Screen name="holding/[id]" options={FORM} />
-        <Stack.Screen name="purchase/[id]" options={FORM} />
+        <Stack.Screen name="gold-table/[type]" options={covering.form} />
+        <Stack.Screen name="holding/[id]" options={covering.form} />
+        <Stack.Screen name="purchase/[id]" options={covering.form} />
       </Stack.Protected>
       <Stack.Protected guard={!isOnboarded}>
         <Stack.Screen name="welcome" />

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
-import type { Holding, PortfolioValue, Pricing } from '~/entity/holding';
+import { useHoldings, type Holding } from '~/entity/holding';
+import { RecordList } from '~/shared/ui';
 
 import { toListItems, type ListItem } from '../../model/listItems';
 import { DeleteHoldingSheet } from '../DeleteHoldingSheet';
@@ -15,44 +15,34 @@ const keyOf = (item: ListItem): string => (typeof item === 'string' ? item : ite
 const typeOf = (item: ListItem): string => typeof item;
 
 interface Props {
-  holdings: readonly Holding[];
-  portfolio: PortfolioValue;
-  pricing: Pricing;
   header: ReactElement;
   refreshControl: ReactElement<RefreshControlProps>;
 }
 
-export function HoldingList(props: Props): ReactElement {
-  const { holdings, portfolio, pricing, header, refreshControl } = props;
-  const items = useMemo(() => toListItems(holdings), [holdings]);
+export function HoldingList({ header, refreshControl }: Props): ReactElement {
+  const { rows } = useHoldings();
+  const items = useMemo(() => toListItems(rows), [rows]);
   const [toDelete, setToDelete] = useState<Holding | null>(null);
 
-  const renderItem = useCallback(
-    ({ item }: { item: ListItem }) => {
-      if (typeof item === 'string') {
-        return <SectionHeading kind={item} portfolio={portfolio} currency={pricing.currency} />;
-      }
-      const askToDelete = (): void => setToDelete(item);
-      // The key keeps a recycled row from inheriting another's open swipe.
-      return (
-        <SwipeToDelete key={item.id} onDelete={askToDelete}>
-          {(isSwiped) => (
-            <HoldingRow
-              holding={item}
-              pricing={pricing}
-              onDelete={askToDelete}
-              onPress={() => !isSwiped && router.navigate(`/holding/${item.id}`)}
-            />
-          )}
-        </SwipeToDelete>
-      );
-    },
-    [portfolio, pricing]
-  );
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if (typeof item === 'string') return <SectionHeading kind={item} />;
+    const askToDelete = (): void => setToDelete(item);
+    return (
+      <SwipeToDelete id={item.id} onDelete={askToDelete}>
+        {(isSwiped) => (
+          <HoldingRow
+            holding={item}
+            onDelete={askToDelete}
+            onPress={() => !isSwiped && router.navigate(`/holding/${item.id}`)}
+          />
+        )}
+      </SwipeToDelete>
+    );
+  }
 
   return (
     <>
-      <FlashList
+      <RecordList
         testID="holdings"
         data={items}
         renderItem={renderItem}
@@ -60,8 +50,6 @@ export function HoldingList(props: Props): ReactElement {
         getItemType={typeOf}
         ListHeaderComponent={header}
         refreshControl={refreshControl}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: 24 }}
       />
       {toDelete && <DeleteHoldingSheet holding={toDelete} onClose={() => setToDelete(null)} />}
     </>

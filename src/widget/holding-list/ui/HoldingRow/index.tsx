@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   describeAsset,
@@ -7,25 +6,23 @@ import {
   valueHolding,
   type Holding,
   type HoldingKind,
-  type Pricing,
 } from '~/entity/holding';
 import { ownRateMarker } from '~/entity/price';
-import { usePrivateFormat } from '~/entity/settings';
 import { toAmount } from '~/shared/money';
 import { Figure, ListRow, type Tint } from '~/shared/ui';
+
+import { usePortfolioFigures } from '../../model/PortfolioFigures';
 
 const TINTS: Record<HoldingKind, Tint> = { gold: 'gold', currency: 'link', crypto: 'gain' };
 
 interface Props {
   holding: Holding;
-  pricing: Pricing;
   onPress: () => void;
   onDelete: () => void;
 }
 
-export function HoldingRow({ holding, pricing, onPress, onDelete }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = usePrivateFormat();
+export function HoldingRow({ holding, onPress, onDelete }: Props): ReactElement {
+  const { pricing, format, t } = usePortfolioFigures();
   const asset = describeAsset(holding, format, t);
   const quantity = toAmount(holding.quantity);
   const line = valueHolding(holding, quantity, pricing);
@@ -35,7 +32,12 @@ export function HoldingRow({ holding, pricing, onPress, onDelete }: Props): Reac
   const withoutRate = pricing.rates ? `${held} · ${t('holding.noPrice')}` : held;
   const marker =
     line && holding.ownRate !== null
-      ? ownRateMarker(asset.ownRateLabel, line.rate, suggestRate(holding, pricing), format)
+      ? ownRateMarker(
+          holding.kind === 'currency' ? t('ownRate.cashMarker') : t('ownRate.marker'),
+          line.rate,
+          suggestRate(holding, pricing),
+          format
+        )
       : null;
 
   return (

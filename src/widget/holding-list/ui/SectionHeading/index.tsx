@@ -1,21 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { HoldingKind, PortfolioValue } from '~/entity/holding';
-import { usePrivateFormat } from '~/entity/settings';
-import type { Currency } from '~/shared/money';
+import type { HoldingKind } from '~/entity/holding';
 import { Figure, Heading, SpreadRow, Text } from '~/shared/ui';
 
-interface Props {
-  kind: HoldingKind;
-  portfolio: PortfolioValue;
-  currency: Currency;
-}
+import { usePortfolioFigures } from '../../model/PortfolioFigures';
 
-export function SectionHeading({ kind, portfolio, currency }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = usePrivateFormat();
+export function SectionHeading({ kind }: { kind: HoldingKind }): ReactElement {
+  const { portfolio, pricing, format, t } = usePortfolioFigures();
   const { value, leftOut } = portfolio.byKind[kind];
   const remarks = [
     kind === 'gold' && t('portfolio.fineGold', { grams: format.grams(portfolio.fineGramsHeld) }),
@@ -32,7 +24,7 @@ export function SectionHeading({ kind, portfolio, currency }: Props): ReactEleme
           </Text>
         </View>
         <Figure testID={`subtotal-${kind}`} size="detail" tone="muted">
-          {format.money(value, currency)}
+          {format.money(value, pricing.currency)}
         </Figure>
       </SpreadRow>
     </View>

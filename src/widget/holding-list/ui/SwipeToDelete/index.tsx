@@ -1,39 +1,37 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { useRecyclingState } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Icon, Text } from '~/shared/ui';
+import { DeleteAction } from './DeleteAction';
 
 interface Props {
+  id: string;
   onDelete: () => void;
   /** A mouse drag ends in a press, which a swiped row should ignore. */
   children: (isSwiped: boolean) => ReactNode;
 }
 
-export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
-  const { t } = useTranslation();
+export function SwipeToDelete({ id, onDelete, children }: Props): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
-  const [isSwiped, setIsSwiped] = useState(false);
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [id]);
+
+  // A recycled row must not inherit the open swipe of the record that it showed before.
+  useLayoutEffect(() => {
+    const row = swipeable.current;
+    return isSwiped ? () => row?.reset() : undefined;
+  }, [isSwiped]);
 
   // The button exists only while it shows, so that focus cannot land on it under the row.
   const renderAction = (): ReactElement => (
     <View className="w-24">
       {isSwiped && (
-        <Pressable
-          testID="row-delete"
-          role="button"
-          className="flex-1 items-center justify-center bg-loss active:opacity-80"
+        <DeleteAction
           onPress={() => {
-            swipeable.current?.reset();
             setIsSwiped(false);
             onDelete();
-          }}>
-          <Icon name="trash-outline" color="page" size={20} />
-          <Text size="detail" weight="bold" tone="page">
-            {t('action.delete')}
-          </Text>
-        </Pressable>
+          }}
+        />
       )}
     </View>
   );

@@ -1,0 +1,20 @@
+import { use, type ReactElement, type ReactNode } from 'react';
+import { I18nContext, I18nextProvider } from 'react-i18next';
+
+import { recordOf } from '~/shared/lib';
+
+import { LANGUAGES, type Language } from './languages';
+import { translator } from './translator';
+
+const TRANSLATORS = recordOf(LANGUAGES, (lng) => translator.cloneInstance({ lng }));
+
+interface Props {
+  language: Language;
+  children: ReactNode;
+}
+
+export function InLanguage({ language, children }: Props): ReactElement {
+  return <I18nextProvider i18n={TRANSLATORS[language]}>{children}</I18nextProvider>;
+}
+
+export const useLanguage = (): Language => use(I18nContext).i18n.language as Language;

@@ -1,0 +1,17 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+
+const KEEP_OFFSET = { disabled: true };
+const BOTTOM_ROOM = { paddingBottom: 24 };
+
+/** Draws the rows in view and a few beyond, as many in a browser as on a phone. */
+export function RecordList<Item>(props: FlashListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      drawDistance={250}
+      maintainVisibleContentPosition={KEEP_OFFSET}
+      contentContainerStyle={BOTTOM_ROOM}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import type { TouchableProps } from '.';
+
+const PRESS = 'transition-transform duration-100 active:scale-[0.96] motion-reduce:transition-none';
+
+/** CSS does the press here, with one element in place of three. */
+export function Touchable({ className, faceClassName, ...props }: TouchableProps): ReactElement {
+  return <Pressable role="button" className={clsx(PRESS, className, faceClassName)} {...props} />;
+}

@@ -121,3 +121,16 @@ test('a figure changes colour when a loss becomes a gain, and a row is read as a
     'Gram gold, 24 karat 1 g · 14 Mar 2025 Cost $67.16 Current value $77.16 +$10.00 +14.89%'
   );
 });
+
+test('the keyboard goes through rows from top to bottom, whatever order they were added in', async ({
+  saver,
+  page,
+}) => {
+  await saver.start();
+  for (const kind of ['crypto', 'currency', 'gold']) await saver.add({ kind, quantity: '1' });
+  await saver.see('display-GBP').focus();
+  for (const name of ['Gram gold', 'US dollar', 'Bitcoin']) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator(':focus')).toContainText(name);
+  }
+});

@@ -23,6 +23,10 @@
       // Paints the chosen theme before the app's code has loaded.
       document.documentElement.style.colorScheme =
         /"theme":"(light|dark)"/.exec(localStorage.getItem('settings'))?.[1] ?? '';
+
+      // A reload empties a form, so it leads to the form's tab.
+      const tab = { holding: '/', purchase: '/vault' }[location.pathname.split('/')[1]];
+      if (typeof tab === 'string') history.replaceState(null, '', tab);
     </script>
   </head>
   <body>

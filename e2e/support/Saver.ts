@@ -39,6 +39,7 @@ export class Saver {
   async save(): Promise<void> {
     await this.tap('save');
     await expect(this.see('save')).toBeHidden();
+    await expect(this.page).not.toHaveURL(/holding|purchase/);
   }
 
   /** Adds a holding, or a purchase when the Vault is showing. */
@@ -46,6 +47,13 @@ export class Saver {
     await this.tap('add');
     await this.enter(entries);
     await this.save();
+  }
+
+  async doubleTap(id: string): Promise<void> {
+    await this.see(id).click();
+    await this.page.waitForTimeout(150);
+    await this.page.mouse.down();
+    await this.page.mouse.up();
   }
 
   /** Swipes a row to the left. */

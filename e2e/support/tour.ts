@@ -112,7 +112,7 @@ export async function tour(saver, standIn, language, look) {
   await saver.page.reload();
   await saver.tap('retry');
   await look('portfolio-offline');
-  await saver.page.goto('/holding/none');
+  await saver.page.goto('/nowhere');
   await expect(saver.see('problem')).toBeVisible();
   await look('not-found');
 }

@@ -23,6 +23,7 @@ export { RecordList } from './RecordList';
 export { HomeBarSpace, Screen, ScreenBody } from './Screen';
 export { Sheet } from './Sheet';
 export { Switcher } from './Switcher';
+export { TapShield, useDoubleTapShield } from './TapShield';
 export { Figure, Heading, Text } from './Text';
 export { showToast, ToastHost } from './Toast';
 export { Toggle } from './Toggle';

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../Button';
 import { HomeBarSpace } from '../Screen';
+import { TapShield, useDoubleTapShield } from '../TapShield';
 import { Heading } from '../Text';
 import { SheetPanel } from './SheetPanel';
 
@@ -26,6 +28,14 @@ interface Props {
 export function Sheet({ title, onClose, onceGone, pinned, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  useDoubleTapShield();
+
+  // A link or a browser's Back button can leave the screen from under its sheet.
+  const isOrphaned = !useIsFocused();
+  useEffect(() => {
+    if (isOrphaned) onClose();
+  }, [isOrphaned, onClose]);
+
   const header = (
     <View className="min-h-14 flex-row items-center gap-2 pl-6 pr-3">
       <Heading className="flex-1">{title}</Heading>
@@ -43,23 +53,25 @@ export function Sheet({ title, onClose, onceGone, pinned, children }: Props): Re
       aria-label={title}
       onRequestClose={onClose}>
       <GestureHandlerRootView>
-        <View
-          aria-hidden
-          className="absolute inset-0 bg-scrim"
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[FILL, { marginTop: top + 24, pointerEvents: 'box-none' }]}>
-          <SheetPanel header={header} onDismiss={onClose}>
-            {pinned && <View className="px-6 pb-2">{pinned}</View>}
-            <ScrollView keyboardShouldPersistTaps="handled" onAccessibilityEscape={onClose}>
-              <View className="gap-3 px-6 pb-6 web:fit-frame">{children}</View>
-            </ScrollView>
-            <HomeBarSpace />
-          </SheetPanel>
-        </KeyboardAvoidingView>
+        <TapShield>
+          <View
+            aria-hidden
+            className="absolute inset-0 bg-scrim"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={[FILL, { marginTop: top + 24, pointerEvents: 'box-none' }]}>
+            <SheetPanel header={header} onDismiss={onClose}>
+              {pinned && <View className="px-6 pb-2">{pinned}</View>}
+              <ScrollView keyboardShouldPersistTaps="handled" onAccessibilityEscape={onClose}>
+                <View className="gap-3 px-6 pb-6 web:fit-frame">{children}</View>
+              </ScrollView>
+              <HomeBarSpace />
+            </SheetPanel>
+          </KeyboardAvoidingView>
+        </TapShield>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -6,12 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { useCommit, type Change } from '~/shared/db';
 import { showToast, type Question } from '~/shared/ui';
 
-type Ending = 'save' | 'delete';
+interface Messages {
+  done: string;
+  failed: string;
+}
 
 interface FormExit {
   /** Stores the changes and closes the form. If that fails, the form stays as it is. */
-  finish: (ending: Ending, changes: Change[]) => Promise<void>;
-  failed: Ending | null;
+  finish: (changes: Change[], messages: Messages) => Promise<void>;
+  failure: string | null;
 }
 
 /** The ways out of a form. Leaving one with unsaved input goes through `ask`. */
@@ -20,7 +23,7 @@ export function useFormExit(isDirty: boolean, ask: (question: Question) => void)
   const navigation = useNavigation();
   const commit = useCommit();
   const isFinishing = useRef(false);
-  const [failed, setFailed] = useState<Ending | null>(null);
+  const [failure, setFailure] = useState<string | null>(null);
 
   usePreventRemove(isDirty, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
@@ -34,18 +37,18 @@ export function useFormExit(isDirty: boolean, ask: (question: Question) => void)
     });
   });
 
-  async function finish(ending: Ending, changes: Change[]): Promise<void> {
+  async function finish(changes: Change[], messages: Messages): Promise<void> {
     if (isFinishing.current) return;
     isFinishing.current = true;
     try {
       await commit(...changes);
     } catch {
       isFinishing.current = false;
-      return setFailed(ending);
+      return setFailure(messages.failed);
     }
-    showToast(ending === 'save' ? t('form.saved') : t('form.deleted'));
+    showToast(messages.done);
     if (navigation.isFocused()) router.back();
   }
 
-  return { finish, failed };
+  return { finish, failure };
 }

@@ -4,7 +4,15 @@ import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from
 import { useTranslation } from 'react-i18next';
 
 import type { Change } from '~/shared/db';
-import { Banner, Button, ConfirmSheet, IconButton, Screen, type Question } from '~/shared/ui';
+import {
+  Banner,
+  Button,
+  ConfirmSheet,
+  IconButton,
+  Screen,
+  useDoubleTapShield,
+  type Question,
+} from '~/shared/ui';
 
 import { useFormExit } from '../../model/useFormExit';
 import { KeyboardSafeBody } from '../KeyboardSafeBody';
@@ -15,6 +23,7 @@ interface Props<Values extends FieldValues, Draft> {
   changesFor: (draft: Draft) => Change[];
   /** Reasons to ask before saving. */
   doubtsAbout?: (draft: Draft) => string[];
+  savedText?: (draft: Draft) => string;
   deletion?: { title: string; change: Change };
   children: ReactNode;
 }
@@ -23,14 +32,19 @@ interface Props<Values extends FieldValues, Draft> {
 export function FormFrame<Values extends FieldValues, Draft>(
   props: Props<Values, Draft>
 ): ReactElement {
-  const { title, form, changesFor, doubtsAbout, deletion, children } = props;
+  const { title, form, changesFor, doubtsAbout, savedText, deletion, children } = props;
   const { t } = useTranslation();
   const { errors, isDirty } = useFormState({ control: form.control });
   const [question, setQuestion] = useState<Question | null>(null);
-  const { finish, failed } = useFormExit(isDirty, setQuestion);
+  const { finish, failure } = useFormExit(isDirty, setQuestion);
+  useDoubleTapShield();
 
   function submit(draft: Draft): void {
-    const save = (): void => void finish('save', changesFor(draft));
+    const save = (): void =>
+      void finish(changesFor(draft), {
+        done: savedText?.(draft) ?? t('form.saved'),
+        failed: t('form.notSaved'),
+      });
     const paragraphs = doubtsAbout?.(draft) ?? [];
     if (paragraphs.length === 0) return save();
     setQuestion({
@@ -43,13 +57,7 @@ export function FormFrame<Values extends FieldValues, Draft>(
 
   const footer = (
     <>
-      {failed && (
-        <Banner
-          testID="save-error"
-          isError
-          text={failed === 'save' ? t('form.notSaved') : t('form.notDeleted')}
-        />
-      )}
+      {failure && <Banner testID="save-error" isError text={failure} />}
       <Button
         testID="save"
         label={t('action.save')}
@@ -83,7 +91,11 @@ export function FormFrame<Values extends FieldValues, Draft>(
                 paragraphs: [t('form.noUndo')],
                 confirmLabel: t('action.delete'),
                 isDestructive: true,
-                onConfirm: () => void finish('delete', [deletion.change]),
+                onConfirm: () =>
+                  void finish([deletion.change], {
+                    done: t('form.deleted'),
+                    failed: t('form.notDeleted'),
+                  }),
               })
             }
           />

@@ -1,7 +1,10 @@
 import type { TFunction } from 'i18next';
 
+import { groupThousands } from '~/shared/format';
+import type { Language } from '~/shared/i18n';
 import {
   MAX_WHOLE_DIGITS,
+  plainNumber,
   type NumberError,
   type NumberReading,
   type NumberRule,
@@ -25,12 +28,21 @@ function explainError(error: NumberError, rule: NumberRule, t: TFunction): strin
 
 /** Why a field's text cannot be saved, or null if it can. */
 export function explainNumber(
+  text: string,
   reading: NumberReading,
   rule: NumberRule,
   t: TFunction
 ): string | null {
   if ('value' in reading) return null;
-  if ('error' in reading) return explainError(reading.error, rule, t);
+  if ('error' in reading) {
+    // Such as 1.250.0, on the way to 1.250.000.
+    const hasOnlyBadGroups = reading.error === 'notANumber' && /^\d[\d.,\s]*$/.test(text);
+    return hasOnlyBadGroups ? t('number.badGroups') : explainError(reading.error, rule, t);
+  }
   if (!reading.ruledOut) return t('number.twoReadings');
   return `${explainError(reading.ruledOut, rule, t)} ${t('number.oneReadingLeft')}`;
 }
+
+/** Long numbers are grouped with spaces, which cannot be taken for a decimal mark. */
+export const spellOut = (value: string, language: Language): string =>
+  plainNumber(value, language).replace(/^\d{5,}/, (whole) => groupThousands(whole, '\u00a0'));

@@ -29,6 +29,11 @@ interface Style {
   showsPlus?: boolean;
 }
 
+export const groupThousands = (whole: string, mark: string): string =>
+  whole.replace(/\d/g, (digit, index: number) =>
+    index > 0 && (whole.length - index) % 3 === 0 ? mark + digit : digit
+  );
+
 function ratePlaces(rate: Amount | null, places: number): number {
   if (!rate || rate.isZero() || rate.gte(1)) return places;
   return Math.max(places, SIGNIFICANT_RATE_DIGITS - 1 - rate.e);
@@ -42,9 +47,7 @@ export function createFormat(language: Language, isMasked = false): Format {
     if (isMasked) return MASK;
     const rounded = roundForDisplay(amount, places);
     const [whole = '', fraction] = rounded.abs().toFixed(places).split('.');
-    const grouped = whole.replace(/\d/g, (digit, index: number) =>
-      index > 0 && (whole.length - index) % 3 === 0 ? groupMark + digit : digit
-    );
+    const grouped = groupThousands(whole, groupMark);
     const plus = style.showsPlus && !rounded.isZero() ? '+' : '';
     const digits = fraction ? grouped + decimalMark + fraction : grouped;
     return (

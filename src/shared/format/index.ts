@@ -1,2 +1,2 @@
-export { createFormat, NO_VALUE, type Format } from './createFormat';
+export { createFormat, groupThousands, NO_VALUE, type Format } from './createFormat';
 export { useFormat } from './useFormat';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLanguage } from '~/shared/i18n';
-import { plainNumber, readNumber, writeNumber, type NumberRule } from '~/shared/typed-number';
+import { readNumber, writeNumber, type NumberRule } from '~/shared/typed-number';
 import { Button, Input, type InputProps } from '~/shared/ui';
 
-import { explainNumber } from '../explainNumber';
+import { explainNumber, spellOut } from '../explainNumber';
 
 interface Props extends InputProps {
   name: string;
@@ -23,7 +23,7 @@ export function NumberField({ name, rule, hint, ...props }: Props): ReactElement
   const reading = readNumber(text, rule, language);
   const readAs =
     'value' in reading && /\D/.test(text)
-      ? t('number.readAs', { number: plainNumber(reading.value, language) })
+      ? t('number.readAs', { number: spellOut(reading.value, language) })
       : null;
 
   return (
@@ -33,7 +33,7 @@ export function NumberField({ name, rule, hint, ...props }: Props): ReactElement
         value={text}
         onChangeText={onChange}
         inputMode={rule.maxDecimals === 0 ? 'numeric' : 'decimal'}
-        error={fieldState.invalid ? explainNumber(reading, rule, t) : null}
+        error={fieldState.invalid ? explainNumber(text, reading, rule, t) : null}
         hint={[readAs, hint].filter(Boolean).join('\n')}
         {...props}
       />
@@ -44,7 +44,7 @@ export function NumberField({ name, rule, hint, ...props }: Props): ReactElement
               key={value}
               testID={`reading-${value}`}
               variant="chip"
-              label={[plainNumber(value, language), props.unit].filter(Boolean).join(' ')}
+              label={[spellOut(value, language), props.unit].filter(Boolean).join(' ')}
               onPress={() => onChange(writeNumber(value, rule, language))}
             />
           ))}

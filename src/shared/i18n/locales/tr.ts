@@ -125,7 +125,7 @@ export const tr: Wording = {
     cost: 'Maliyet',
     value: 'Güncel değer',
     profit: 'Kâr/zarar',
-    gifts: 'Değerin {{value}} kadarı maliyetsiz hediyelerden geliyor.',
+    gifts: 'Bunun {{value}} kadarı hediye altın.',
     fineGold: 'Has altın',
     averageGramCost: 'Ortalama gram maliyeti',
     gramPriceNow: 'Güncel gram fiyatı',
@@ -148,7 +148,9 @@ export const tr: Wording = {
     alsoPortfolioHelp: 'Ayrı bir varlık açılır. Birinde yaptığınız değişiklik diğerini etkilemez.',
     partSale:
       'Bir kısmını sattınız mı? Maliyeti de düşürün, yoksa kasada gerçekte olmayan bir zarar görünür.',
-    lowerCost: 'Maliyeti {{cost}} yap',
+    costTooLow: 'Maliyet, bundan daha az bir miktara göre düşürülmüştü.',
+    matchCost: 'Maliyeti {{cost}} yap',
+    savedIn: '{{safe}}na kaydedildi',
     costFarAbove:
       'Maliyet ({{cost}}), güncel değerin ({{value}}) beş katından fazla. Rakamı ve para birimini kontrol edin.',
     oldLira: '2005’te liradan altı sıfır atıldı. Eski parayla 1.000.000 lirayı 1 olarak yazın.',
@@ -160,7 +162,7 @@ export const tr: Wording = {
     crossRates: 'Döviz kurları',
     oneUnit: '1 {{code}}',
     yourCrypto: 'Kripto paralarınız',
-    fetchedAt: 'Sunucudan son alınma: {{time}}',
+    fetchedAt: 'Fiyatların alındığı zaman: {{time}}',
   },
   price: {
     updated: 'Son güncelleme {{time}}',
@@ -241,6 +243,7 @@ export const tr: Wording = {
     readAs: '{{number}} olarak okundu',
     empty: 'Bir sayı girin.',
     notANumber: 'Sayı anlaşılamadı. Yalnızca rakamla yazın: 1250,5 ya da 1.250,5 gibi.',
+    badGroups: 'Binlikler üçer basamak olmalı: 1.250.000,50 gibi.',
     negative: 'Eksi bir değer olamaz.',
     zero: 'Sıfırdan büyük olmalı.',
     notWhole: 'Tam sayı olmalı.',

@@ -1,6 +1,8 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
+import { Cell } from './Cell';
+
 const KEEP_OFFSET = { disabled: true };
 const BOTTOM_ROOM = { paddingBottom: 24 };
 
@@ -8,6 +10,7 @@ const BOTTOM_ROOM = { paddingBottom: 24 };
 export function RecordList<Item>(props: FlashListProps<Item>): ReactElement {
   return (
     <FlashList
+      CellRendererComponent={Cell}
       drawDistance={250}
       maintainVisibleContentPosition={KEEP_OFFSET}
       contentContainerStyle={BOTTOM_ROOM}

@@ -31,7 +31,7 @@ test('a premium gets its sign from the switcher or from a typed minus', async ()
   await tap('gold-bracelet');
   await enter({ premium: '1,75' });
   await tap('direction-below', 'save', 'gold-other');
-  await enter({ premium: '-3' });
+  await enter({ premium: '-%3' });
   await tap('save');
   expect(storedRows('goldEdits').map(({ premiumPct }) => premiumPct)).toEqual(['-1.75', '-3']);
 });

@@ -13,7 +13,9 @@ describe('typed numbers', () => {
     await add({ quantity: '0,50' });
     await add({ quantity: '0.50' });
     await tap('add');
-    await enter({ kind: 'currency', quantity: '9.000' });
+    await enter({ kind: 'currency', quantity: '30.000.000,5' });
+    expect(see('quantity-hint')).toHaveTextContent('30 000 000,5 olarak okundu');
+    await enter({ quantity: '9.000' });
     expect(see('quantity-hint')).toHaveTextContent('9000 olarak okundu');
     await tap('save');
     expect(storedQuantities()).toEqual(['0.5', '0.5', '9000']);
@@ -37,6 +39,8 @@ describe('typed numbers', () => {
 
   test.each([
     [{}, 'quantity-error', 'Enter a number.'],
+    [{ quantity: '1,250,0' }, 'quantity-error', /groups of three digits/],
+    [{ quantity: '12 g' }, 'quantity-error', /not a number/],
     [{ 'gold-type': 'half', quantity: '2.5' }, 'quantity-error', 'It must be a whole number.'],
     [
       { 'gold-type': 'bracelet', quantity: '2', karat: '25' },

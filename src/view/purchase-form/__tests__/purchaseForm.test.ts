@@ -67,8 +67,14 @@ test('a part sale offers to lower the cost in proportion', async () => {
   await tap('purchase-row');
   await enter({ quantity: '4' });
   expect(isShown('part-sale')).toBe(false);
+  await enter({ quantity: '1' });
+  await tap('match-cost');
+  expect(see('cost')).toHaveDisplayValue('2333.33');
+
+  // A corrected quantity gets a new offer.
   await enter({ quantity: '2' });
-  await tap('lower-cost', 'save');
+  await tap('match-cost', 'save');
+  expect(see('toast')).toHaveTextContent('Saved in the Lira safe');
   expect(storedRows('purchases')).toMatchObject([{ quantity: '2', costAmount: '4666.67' }]);
 });
 

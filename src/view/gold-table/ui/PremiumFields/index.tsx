@@ -16,7 +16,8 @@ export function PremiumFields(): ReactElement {
   }).field;
 
   // Where a keyboard does have the keys, a typed sign moves the switcher.
-  function takeSign(text: string): void {
+  function takeSign(typed: string): void {
+    const text = typed.replace('%', '');
     const sign = /^\s*[-−+]/.exec(text)?.[0] ?? '';
     if (sign) onChange(sign.endsWith('+') ? 'above' : 'below');
     setValue('premium', text.slice(sign.length), { shouldDirty: true, shouldValidate: true });

@@ -19,13 +19,15 @@ export function CrossRates({ rates }: { rates: Rates | null }): ReactElement {
           <Text size="detail" tone="muted" className="min-w-[2.75rem]">
             {t('market.oneUnit', { code: from })}
           </Text>
-          {CURRENCIES.filter((to) => to !== from).map((to) => (
-            <View key={to} className="min-w-[3.75rem] grow items-end">
-              <Figure testID={`market-${from}-${to}`} size="detail">
-                {format.rate(rates?.fx[from][to] ?? null, to, CASH_RATE_PLACES)}
-              </Figure>
-            </View>
-          ))}
+          <View className="grow basis-[12.5rem] flex-row flex-wrap gap-x-1 web:shrink">
+            {CURRENCIES.filter((to) => to !== from).map((to) => (
+              <View key={to} className="min-w-[3.75rem] grow items-end">
+                <Figure testID={`market-${from}-${to}`} size="detail">
+                  {format.rate(rates?.fx[from][to] ?? null, to, CASH_RATE_PLACES)}
+                </Figure>
+              </View>
+            ))}
+          </View>
         </View>
       ))}
     </Card>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -18,24 +18,30 @@ export function PartSaleOffer({ stored }: { stored: Purchase }): ReactElement | 
   const language = useLanguage();
   const { setValue } = useFormContext<PurchaseValues>();
   const { values, quantity, cost } = useTypedPurchase();
+  // A cost that the saver typed is theirs. One from an earlier offer follows the quantity.
+  const [untypedCost, setUntypedCost] = useState(stored.costAmount);
 
   const isSameGold =
     values.goldType === stored.goldType && values.costCurrency === stored.costCurrency;
-  if (!isSameGold || !quantity?.lt(stored.quantity) || !cost?.eq(stored.costAmount)) return null;
-  const lowered = costOfRemainder(stored, quantity);
-  if (lowered.eq(cost)) return null;
+  if (!isSameGold || !quantity || !cost?.eq(untypedCost)) return null;
+  const offered = costOfRemainder(stored, quantity.clamp(0, stored.quantity));
+  if (offered.eq(cost)) return null;
 
+  function accept(): void {
+    setUntypedCost(offered.toFixed());
+    setValue('costAmount', writeNumber(offered.toFixed(), NUMBER_RULES.money, language), {
+      shouldDirty: true,
+    });
+  }
+
+  const isLower = offered.lt(cost);
   return (
-    <Banner testID="part-sale" text={t('purchase.partSale')}>
+    <Banner testID="part-sale" text={isLower ? t('purchase.partSale') : t('purchase.costTooLow')}>
       <Button
-        testID="lower-cost"
+        testID="match-cost"
         variant="link"
-        label={t('purchase.lowerCost', { cost: format.money(lowered, stored.costCurrency) })}
-        onPress={() =>
-          setValue('costAmount', writeNumber(lowered.toFixed(), NUMBER_RULES.money, language), {
-            shouldDirty: true,
-          })
-        }
+        label={t('purchase.matchCost', { cost: format.money(offered, stored.costCurrency) })}
+        onPress={accept}
       />
     </Banner>
   );

@@ -41,6 +41,7 @@ export function PurchaseForm({ stored, firstCurrency }: Props): ReactElement {
       form={form}
       changesFor={(draft) => purchaseChanges(draft, stored)}
       doubtsAbout={(draft) => purchaseDoubts(draft, { stored, pricing, format, t })}
+      savedText={(draft) => t('purchase.savedIn', { safe: t(`vault.safe.${draft.costCurrency}`) })}
       deletion={
         stored
           ? { title: t('purchase.deleteTitle'), change: purchaseTable.remove(stored.id) }

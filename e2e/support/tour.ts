@@ -94,6 +94,8 @@ export async function tour(saver, standIn, language, look) {
   await saver.tap('close-sheet', 'close', 'confirm', 'tab-market');
 
   await look('market');
+  await saver.see('fetch-time').scrollIntoViewIfNeeded();
+  await look('market-end');
   await saver.tap('tab-settings');
   await look('settings');
   await saver.tap('delete-all');

@@ -2,7 +2,8 @@ import type { TextStyle } from 'react-native';
 
 import type { FitToWidth } from './fitToWidth';
 
-const EMS_PER_CHARACTER = 0.6;
+// Enough for the widest of the usual system typefaces, in bold.
+const EMS_PER_CHARACTER = 0.64;
 
 /** Browsers cannot shrink text to fit, so its size is capped by the nearest `fit-frame`. */
 export const fitToWidth: FitToWidth = (text, fontSize, maxScale) => {

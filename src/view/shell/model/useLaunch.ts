@@ -17,7 +17,6 @@ async function loadRecords(client: QueryClient): Promise<LaunchState> {
   try {
     await Promise.all([
       client.query(holdingTable.query),
-      client.query(purchaseTable.query),
       client.query(goldEditTable.query),
       client.query(snapshotQuery),
     ]);
@@ -37,7 +36,9 @@ export function useLaunch(client: QueryClient): LaunchState {
 
   useEffect(() => {
     if (state !== 'loading') hideSplash();
-  }, [state]);
+    // The total does not need the purchases. If this read fails, the Vault reads again and reports it.
+    if (state === 'ready') client.query(purchaseTable.query).catch(() => {});
+  }, [client, state]);
 
   return state;
 }

@@ -123,7 +123,7 @@ export const en = {
     cost: 'Cost',
     value: 'Current value',
     profit: 'Profit and loss',
-    gifts: '{{value}} of the value is gifts, which cost nothing.',
+    gifts: 'Gifts make up {{value}} of this.',
     fineGold: 'Fine gold',
     averageGramCost: 'Average cost per gram',
     gramPriceNow: 'Price per gram today',

@@ -26,7 +26,7 @@ test('a gift shows its value as profit and no percentage, on the card and on the
     purchases: [aPurchase({ goldType: 'quarter', quantity: '1', costAmount: '0' })],
   });
   expect(figures()).toEqual(['₺0.00', '₺3,960.56', '+₺3,960.56', '—']);
-  expect(see('safe-gifts')).toHaveTextContent(/₺3,960.56 of the value is gifts/);
+  expect(see('safe-gifts')).toHaveTextContent('Gifts make up ₺3,960.56 of this.');
   await tap('safe-TRY');
   expect([...read('row-profit'), ...read('row-percent')]).toEqual(['+₺3,960.56', '—']);
 });

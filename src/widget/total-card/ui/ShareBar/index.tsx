@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { HOLDING_KINDS, type HoldingKind, type PortfolioValue } from '~/entity/holding';
 import { usePrivateFormat } from '~/entity/settings';
-import { percentOf } from '~/shared/money';
+import { percentOf, type Amount } from '~/shared/money';
 import { SpreadRow, Text } from '~/shared/ui';
 
 const FILLS: Record<HoldingKind, string> = {
@@ -13,6 +13,9 @@ const FILLS: Record<HoldingKind, string> = {
   currency: 'bg-chart-cash',
   crypto: 'bg-chart-crypto',
 };
+
+// A whole percentage would call a sliver 0%, and nearly everything 100%.
+const isNearAnEnd = (share: Amount): boolean => share.lt(1) || (share.gt(99) && share.lt(100));
 
 export function ShareBar({ portfolio }: { portfolio: PortfolioValue }): ReactElement | null {
   const { t } = useTranslation();
@@ -40,7 +43,7 @@ export function ShareBar({ portfolio }: { portfolio: PortfolioValue }): ReactEle
           <View key={kind} className="flex-row items-center gap-1">
             <View className={clsx('size-2 rounded-full', FILLS[kind])} />
             <Text size="caption" tone="muted">
-              {`${t(`kind.${kind}`)} ${format.percent(share, share.lt(1) || share.gt(99) ? 1 : 0)}`}
+              {`${t(`kind.${kind}`)} ${format.percent(share, isNearAnEnd(share) ? 1 : 0)}`}
             </Text>
           </View>
         ))}

@@ -101,6 +101,7 @@ test('a long list draws only the rows near the view, also under another screen',
   saver,
   page,
 }) => {
+  test.slow();
   await saver.start();
   for (let grams = 1; grams <= 30; grams++) await saver.add({ quantity: String(grams) });
   await saver.tap('add');

@@ -25,7 +25,7 @@ export { Sheet } from './Sheet';
 export { Switcher } from './Switcher';
 export { TapShield, useDoubleTapShield } from './TapShield';
 export { Figure, Heading, Text } from './Text';
-export { showToast, ToastHost } from './Toast';
+export { reportDeletion, showToast, ToastHost } from './Toast';
 export { Toggle } from './Toggle';
 export { Touchable } from './Touchable';
 export { UnreadableRows } from './UnreadableRows';

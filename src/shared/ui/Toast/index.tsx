@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { translator } from '~/shared/i18n';
+
 import { Alert } from '../Alert';
 
 const ABOVE_TAB_BAR = 88;
@@ -17,6 +19,14 @@ const config: ToastConfig = {
 };
 
 export const showToast = (text: string): void => Toast.show({ type: 'plain', text1: text });
+
+/** Says how a deletion ended, for a sheet that has closed by then. */
+export function reportDeletion(deletion: Promise<void>, doneText: string): void {
+  deletion.then(
+    () => showToast(doneText),
+    () => showToast(translator.t('form.notDeleted'))
+  );
+}
 
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();

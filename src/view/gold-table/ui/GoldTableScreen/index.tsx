@@ -13,7 +13,7 @@ import {
   LinkRow,
   Screen,
   ScreenBody,
-  showToast,
+  reportDeletion,
   Text,
 } from '~/shared/ui';
 
@@ -65,12 +65,7 @@ export function GoldTableScreen(): ReactElement {
           confirmLabel={t('goldTable.reset')}
           isDestructive
           onClose={() => setIsResetting(false)}
-          onConfirm={() =>
-            void commit(goldEditTable.clear()).then(
-              () => showToast(t('form.saved')),
-              () => showToast(t('form.notDeleted'))
-            )
-          }
+          onConfirm={() => reportDeletion(commit(goldEditTable.clear()), t('form.saved'))}
         />
       )}
     </Screen>

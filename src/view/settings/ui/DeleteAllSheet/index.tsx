@@ -5,7 +5,7 @@ import { holdingTable } from '~/entity/holding';
 import { clearSnapshot, usePriceFeed } from '~/entity/price';
 import { purchaseTable } from '~/entity/purchase';
 import { useCommit } from '~/shared/db';
-import { ConfirmSheet, Input, showToast } from '~/shared/ui';
+import { ConfirmSheet, Input, reportDeletion } from '~/shared/ui';
 
 const WORD = 'DELETE';
 
@@ -28,12 +28,7 @@ export function DeleteAllSheet({ onClose }: { onClose: () => void }): ReactEleme
       isDestructive
       canConfirm={typed.trim().toUpperCase() === WORD}
       onClose={onClose}
-      onConfirm={() =>
-        void deleteAll().then(
-          () => showToast(t('deleteAll.done')),
-          () => showToast(t('form.notDeleted'))
-        )
-      }>
+      onConfirm={() => reportDeletion(deleteAll(), t('deleteAll.done'))}>
       <Input
         id="delete-word"
         label={t('deleteAll.typeWord', { word: WORD })}

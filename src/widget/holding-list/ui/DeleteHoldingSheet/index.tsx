@@ -5,7 +5,7 @@ import { describeAsset, holdingTable, type Holding } from '~/entity/holding';
 import { usePrivateFormat } from '~/entity/settings';
 import { useCommit } from '~/shared/db';
 import { toAmount } from '~/shared/money';
-import { ConfirmSheet, showToast } from '~/shared/ui';
+import { ConfirmSheet, reportDeletion } from '~/shared/ui';
 
 interface Props {
   holding: Holding;
@@ -26,12 +26,7 @@ export function DeleteHoldingSheet({ holding, onClose }: Props): ReactElement {
       confirmLabel={t('action.delete')}
       isDestructive
       onClose={onClose}
-      onConfirm={() =>
-        void commit(holdingTable.remove(holding.id)).then(
-          () => showToast(t('form.deleted')),
-          () => showToast(t('form.notDeleted'))
-        )
-      }
+      onConfirm={() => reportDeletion(commit(holdingTable.remove(holding.id)), t('form.deleted'))}
     />
   );
 }
